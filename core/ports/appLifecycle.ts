@@ -1,0 +1,6 @@
+import type { ReadonlyStore } from "../store"
+
+export interface AppLifecycle {
+  /** Whether the React Activity is resumed. */
+  isForeground: ReadonlyStore<boolean>
+}
