@@ -12,7 +12,7 @@ const migrations: Migration[] = [
     )`,
     `CREATE TABLE crash_reports (
       id TEXT PRIMARY KEY,
-      envelope TEXT NOT NULL,
+      report_json TEXT NOT NULL,
       occurred_at INTEGER NOT NULL
     )`,
     `CREATE TABLE delivery_failures (
