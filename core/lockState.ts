@@ -39,4 +39,8 @@ export interface Checkpoint {
 export interface ClockJump {
   from: number
   to: number
+  /** The length of `sessions` at the jump. Later sessions are dated by the changed clock. */
+  sessionCount: number
+  /** The active sessions that moved back with the clock. */
+  movedSessionIds: string[]
 }

@@ -1,0 +1,11 @@
+import { getLineLength } from "./singleLineText"
+import { MAX_NAME_LENGTH } from "../limits"
+
+export type NameError = "empty" | "tooLong"
+
+/** The rule for a profile's name and a key's label. */
+export function validateName(name: string): NameError | undefined {
+  const length = getLineLength(name)
+  if (length === 0) return "empty"
+  return length > MAX_NAME_LENGTH ? "tooLong" : undefined
+}
