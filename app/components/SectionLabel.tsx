@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+
+import { spacing } from "@/theme"
+
+import { Text } from "./base/Text"
+
+interface SectionLabelProps {
+  label: string
+  /** A compact text Button. */
+  action?: ReactNode
+}
+
+/** Includes the space above and below it. */
+export function SectionLabel({ label, action }: SectionLabelProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Text role="heading" variant="sectionLabel" color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  label: { flex: 1, marginLeft: spacing.xs, marginTop: 20, marginBottom: spacing.sm },
+  action: { maxWidth: "60%", marginTop: spacing.sm, marginRight: -spacing.sm },
+})

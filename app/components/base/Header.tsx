@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native"
+import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft"
+import { XIcon } from "phosphor-react-native/src/icons/X"
+import type { ReactElement, ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+
+import { sizes, spacing } from "@/theme"
+
+import { IconButton } from "./IconButton"
+import { Text } from "./Text"
+
+interface HeaderProps {
+  title: string
+  /** "back" and "close" are buttons that leave the screen. An element, such as the logo, is not. */
+  leading?: "back" | "close" | ReactElement
+  /** IconButtons. */
+  actions?: ReactNode
+}
+
+export function Header({ title, leading = "back", actions }: HeaderProps): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+
+  return (
+    <View style={styles.header}>
+      {typeof leading === "string" ? (
+        <IconButton
+          icon={leading === "back" ? ArrowLeftIcon : XIcon}
+          label={t(`common.${leading}`)}
+          onPress={navigation.goBack}
+        />
+      ) : (
+        <View style={styles.leadingElement}>{leading}</View>
+      )}
+      <Text role="heading" variant="header" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      {actions}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.header,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+  },
+  leadingElement: { marginLeft: spacing.md, marginRight: 6 },
+  title: { flex: 1, marginLeft: spacing.xs },
+})

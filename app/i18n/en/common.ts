@@ -1,0 +1,16 @@
+export const common = {
+  appName: "Blocker Tags",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  delete: "Delete",
+  done: "Done",
+  loading: "Loading",
+  openSettings: "Open Settings",
+  save: "Save",
+  settingsUnavailable: "That page couldn’t be opened. Look for it in your phone’s Settings.",
+  tryAgain: "Try again",
+  appCount_one: "{{count}} app",
+  appCount_other: "{{count}} apps",
+  methods: { nfc: "NFC tag", qr: "QR code", press: "Long press" },
+} as const
