@@ -11,6 +11,7 @@ import { home } from "./home"
 import { keys } from "./keys"
 import { keySetup } from "./keySetup"
 import { nfc } from "./nfc"
+import { notificationChannels } from "./notificationChannels"
 import { profileEditor } from "./profileEditor"
 import { reliability } from "./reliability"
 import { scanner } from "./scanner"
@@ -33,6 +34,7 @@ export const en = {
   keys,
   keySetup,
   nfc,
+  notificationChannels,
   profileEditor,
   reliability,
   scanner,

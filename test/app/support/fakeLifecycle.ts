@@ -1,0 +1,5 @@
+import { createStore } from "core/store"
+
+export function createFakeLifecycle() {
+  return { isForeground: createStore(true) }
+}
