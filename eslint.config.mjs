@@ -23,6 +23,52 @@ const localDateGetters = {
   message: "Hermes caches the UTC offset. Use core/time with the Clock port.",
 }
 
+// Node and Chromium have these APIs, so no test notices that the phone's runtime may not.
+const hermesMessage = "Hermes and React Native's polyfills do not guarantee this API."
+
+const globalsMissingFromHermes = [
+  "structuredClone",
+  "TextDecoder",
+  "FinalizationRegistry",
+  "Iterator",
+  "ReadableStream",
+  "DOMException",
+].map((name) => ({ name, message: hermesMessage }))
+
+const staticMembersMissingFromHermes = {
+  AbortSignal: ["abort", "any", "timeout"],
+  Array: ["fromAsync"],
+  crypto: ["randomUUID", "subtle"],
+  Intl: [
+    "DisplayNames",
+    "DurationFormat",
+    "ListFormat",
+    "Locale",
+    "RelativeTimeFormat",
+    "Segmenter",
+    "supportedValuesOf",
+  ],
+  Map: ["groupBy"],
+  Object: ["groupBy"],
+  Promise: ["try", "withResolvers"],
+  URL: ["canParse", "parse"],
+}
+
+const methodsMissingFromHermes = [
+  "formatRange",
+  "isWellFormed",
+  "throwIfAborted",
+  "toSorted",
+  "toWellFormed",
+]
+
+const propertiesMissingFromHermes = [
+  ...Object.entries(staticMembersMissingFromHermes).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property, message: hermesMessage }))
+  ),
+  ...methodsMissingFromHermes.map((property) => ({ property, message: hermesMessage })),
+]
+
 export default typescript.config(
   { ignores: ["android/", "build/"] },
   js.configs.recommended,
@@ -63,7 +109,15 @@ export default typescript.config(
   {
     files: ["{app,core}/**"],
     rules: {
-      "no-restricted-globals": ["error", "document", "window", "localStorage", "Buffer"],
+      "no-restricted-globals": [
+        "error",
+        "document",
+        "window",
+        "localStorage",
+        "Buffer",
+        ...globalsMissingFromHermes,
+      ],
+      "no-restricted-properties": ["error", ...propertiesMissingFromHermes],
       "no-restricted-syntax": ["error", localDateGetters],
       "@typescript-eslint/no-restricted-imports": ["error", phosphorRoot, rawTextComponents],
     },
