@@ -1,0 +1,42 @@
+import type { RuntimePermission, SettingsPage } from "core/ports/permissions"
+
+import { PACKAGES } from "./appCatalog"
+import type { HapticEffect, SharedItem } from "./simulatorApi"
+
+export interface PermissionDialog {
+  permission: RuntimePermission
+  respond: (isGranted: boolean) => void
+}
+
+/** What the phone shows and has played. A page reload discards it. */
+export interface DisplayState {
+  foregroundPackage: string
+  /** The package that Back returns to from another app. */
+  callerPackage: string
+  /** null is the top level of system settings. */
+  settingsPage: SettingsPage | null
+  /** Identifies the React Activity. null while there is none. */
+  activityId: string | null
+  isSplashVisible: boolean
+  overlay: { packageName: string; requestId: string } | null
+  permissionDialog: PermissionDialog | null
+  isShadeOpen: boolean
+
+  toasts: string[]
+  hapticEffects: HapticEffect[]
+  sharedItems: SharedItem[]
+}
+
+export const INITIAL_DISPLAY_STATE: DisplayState = {
+  foregroundPackage: PACKAGES.launcher,
+  callerPackage: PACKAGES.launcher,
+  settingsPage: null,
+  activityId: null,
+  isSplashVisible: false,
+  overlay: null,
+  permissionDialog: null,
+  isShadeOpen: false,
+  toasts: [],
+  hapticEffects: [],
+  sharedItems: [],
+}

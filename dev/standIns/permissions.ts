@@ -1,0 +1,42 @@
+import type { Permissions, RuntimePermission } from "core/ports/permissions"
+
+import { PACKAGES } from "../simulator/appCatalog"
+import type { Phone } from "../simulator/phone"
+
+/** Android stops offering the dialog after this many denials. */
+const MAX_DENIAL_COUNT = 2
+
+export function createPermissions(phone: Phone): Permissions {
+  const { storage, display } = phone
+
+  function showDialog(permission: RuntimePermission): Promise<boolean> {
+    return new Promise((resolve) => {
+      const respond = (isGranted: boolean): void => {
+        const { permissions, denialCounts } = storage.getValue()
+        const denialCount = denialCounts[permission] + (isGranted ? 0 : 1)
+        storage.update({
+          permissions: { ...permissions, [permission]: isGranted },
+          denialCounts: { ...denialCounts, [permission]: denialCount },
+        })
+        display.update({ permissionDialog: null })
+        resolve(isGranted)
+      }
+      display.update({ permissionDialog: { permission, respond } })
+    })
+  }
+
+  return {
+    getStatus: async () => {
+      const { permissions, traits } = storage.getValue()
+      const { hasCamera, is24Hour, firstDayOfWeek, ...statusTraits } = traits
+      const exactAlarm = permissions.exactAlarm || permissions.batteryExemption
+      return { ...permissions, ...statusTraits, exactAlarm }
+    },
+    openSettings: async (page) => phone.openApp(PACKAGES.settings, page),
+    request: async (permission) => {
+      const { permissions, denialCounts } = storage.getValue()
+      if (permissions[permission]) return true
+      return denialCounts[permission] < MAX_DENIAL_COUNT && showDialog(permission)
+    },
+  }
+}

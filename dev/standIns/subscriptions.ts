@@ -1,0 +1,8 @@
+import type { Unsubscribe } from "core/store"
+
+export function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
+  listeners.add(listener)
+  return () => {
+    listeners.delete(listener)
+  }
+}
