@@ -19,6 +19,8 @@ import { SimulatorContext } from "./simulator/simulatorContext"
 import { createServices } from "./standIns/createServices"
 import { createUiServices } from "./standIns/createUiServices"
 
+// sqlite-wasm warns that OPFS, which is not used, is missing, and about errors that it also throws.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: () => undefined } })
 const sqlite = await initializeSqlite()
 
 function createProcess(phone: Phone): AppProcess {

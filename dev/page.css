@@ -5,6 +5,8 @@
 html {
   --status-bar-height: 36px;
   --gesture-bar-height: 16px;
+  --screen-width: 100vw;
+  --screen-height: 100vh;
 
   --page: #dde4dd;
   --system-background: #f6f7fb;
@@ -16,6 +18,9 @@ html {
   --system-on-accent: #ffffff;
   --system-accent-tint: #dde7fb;
 
+  display: flex;
+  align-items: center;
+  justify-content: center;
   height: 100%;
   overflow: hidden;
   background: var(--page);
@@ -40,8 +45,9 @@ html {
 
 body {
   contain: strict;
-  width: 100%;
-  height: 100%;
+  flex: none;
+  width: var(--screen-width);
+  height: var(--screen-height);
   margin: 0;
   overflow: clip;
   background: var(--system-background);
@@ -50,4 +56,15 @@ body {
 /* A Modal belongs to the app's Activity, so it is hidden with it. */
 body:has(.app-window[hidden]) > div:not(#phone-screen) {
   visibility: hidden;
+}
+
+/*
+ * react-native-safe-area-context reads the browser window's insets from the padding of this
+ * element, then subtracts the margin around the screen.
+ */
+body > div[style*="safe-area-inset"] {
+  --margin: calc((100vh - var(--screen-height)) / 2);
+
+  padding-top: calc(var(--margin) + var(--status-bar-height)) !important;
+  padding-bottom: calc(var(--margin) + var(--gesture-bar-height)) !important;
 }

@@ -23,6 +23,8 @@ export function createDatabaseOpener(
   function connect(name: DatabaseName): Database {
     const connection = loadFile(sqlite, phone.storage.getValue().databaseFiles[name])
     const database = wrapConnection(connection)
+    const isInTransaction = (): boolean =>
+      sqlite.capi.sqlite3_txn_state(connection, "main") !== sqlite.capi.SQLITE_TXN_NONE
     let hasUnsavedWrites = false
     context.addKillListener(() => connection.close())
 
@@ -35,7 +37,7 @@ export function createDatabaseOpener(
         }
         // The statement has already run when execute() returns its promise.
         const result = database.execute(sql, parameters)
-        if (hasUnsavedWrites && sqlite.capi.sqlite3_get_autocommit(connection)) {
+        if (hasUnsavedWrites && !isInTransaction()) {
           hasUnsavedWrites = false
           const file = base64.encode(sqlite.capi.sqlite3_js_db_export(connection))
           const { databaseFiles } = phone.storage.getValue()
