@@ -1,7 +1,7 @@
 import { ed25519 } from "@noble/curves/ed25519.js"
 import { hexToBytes, randomBytes } from "@noble/hashes/utils.js"
 
-import { createRefillCode } from "core/emergency/refillCode"
+import { createRefillCode, NONCE_BYTE_COUNT } from "core/emergency/refillCode"
 
 // The key pair in refill-private.pem, as raw bytes for the browser. It protects nothing, and a
 // release build refuses it.
@@ -10,7 +10,7 @@ export const TEST_REFILL_PUBLIC_KEY =
   "0d8a186d1c3c07febfcbee122ea0f2971901d93c40d4acbfc5909980a1ee8e09"
 
 export function issueTestRefillCode(installId: string): string {
-  return createRefillCode(installId, randomBytes(8), (message) =>
+  return createRefillCode(installId, randomBytes(NONCE_BYTE_COUNT), (message) =>
     ed25519.sign(message, hexToBytes(TEST_REFILL_PRIVATE_KEY))
   )
 }

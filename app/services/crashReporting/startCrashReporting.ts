@@ -34,6 +34,7 @@ export function startCrashReporting({ config, ...ports }: CrashReportingOptions)
     enableNativeNagger: false,
     enableAutoSessionTracking: false,
     sendClientReports: false,
+    attachStacktrace: false,
     maxBreadcrumbs: 0,
     defaultIntegrations: false,
     integrations: [
