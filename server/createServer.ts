@@ -1,0 +1,61 @@
+import rateLimit, { normalizeIP } from "@fastify/rate-limit"
+import fastify, { type FastifyInstance, type FastifySchemaValidationError } from "fastify"
+import { createHmac, randomBytes } from "node:crypto"
+
+import type { ServerConfig } from "./config"
+import { connectDatabase } from "./database/connectDatabase"
+import { scheduleMaintenance } from "./database/scheduleMaintenance"
+import { addHealthRoute } from "./routes/healthRoute"
+import { addRefillCodeRoute } from "./routes/refillCodeRoute"
+import { addStatsRoute } from "./routes/statsRoute"
+
+const MAX_BODY_BYTES = 64 * 1024
+const REQUEST_TIMEOUT_MS = 30_000
+
+/** Ajv's own message for an unknown field omits the field's name. */
+function formatSchemaError([error]: FastifySchemaValidationError[], requestPart: string): Error {
+  const cause =
+    error.keyword === "additionalProperties"
+      ? `has the unknown field ${JSON.stringify(error.params.additionalProperty)}`
+      : error.message
+  return new Error(`${requestPart}${error.instancePath} ${cause}`)
+}
+
+/** Counts requests under a keyed hash of the address. The key exists only in this process. */
+async function addRateLimit(server: FastifyInstance, requestLimitPerMinute: number): Promise<void> {
+  const hashKey = randomBytes(32)
+  await server.register(rateLimit, {
+    max: requestLimitPerMinute,
+    timeWindow: "1 minute",
+    keyGenerator: (request) =>
+      createHmac("sha256", hashKey).update(normalizeIP(request.ip)).digest("base64"),
+  })
+}
+
+export async function createServer(config: ServerConfig): Promise<FastifyInstance> {
+  const server = fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.trustedProxies ?? false,
+    // The default serializer logs the client's address.
+    logger: {
+      serializers: {
+        req: (request) => ({ method: request.method, url: request.routeOptions.url }),
+      },
+    },
+    // By default Fastify drops unknown fields and converts types instead of refusing them.
+    ajv: { customOptions: { removeAdditional: false, coerceTypes: false } },
+    schemaErrorFormatter: formatSchemaError,
+  })
+  server.removeContentTypeParser("text/plain")
+  await addRateLimit(server, config.requestLimitPerMinute)
+
+  const database = connectDatabase(config.databaseUrl, server.log)
+  await scheduleMaintenance(server.log, database)
+  server.addHook("onClose", () => database.close())
+
+  addHealthRoute(server, database)
+  addStatsRoute(server, database)
+  addRefillCodeRoute(server, config.refillPublicKey)
+  return server
+}
