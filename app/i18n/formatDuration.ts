@@ -18,6 +18,13 @@ export function formatDuration(durationMs: number): string {
   return i18n.t("time.minutes", { minutes })
 }
 
+/** Like formatDuration, but "3h 05" for "3h 5m", to fit above a chart's bar. */
+export function formatCompactDuration(durationMs: number): string {
+  const { hours, minutes } = splitDuration(durationMs)
+  if (hours === 0 || minutes === 0) return formatDuration(durationMs)
+  return i18n.t("time.compactHoursAndMinutes", { hours, minutes: String(minutes).padStart(2, "0") })
+}
+
 /** "3 hours 10 minutes". Screen readers pronounce "10m" as a distance. */
 export function formatSpokenDuration(durationMs: number): string {
   const { hours, minutes } = splitDuration(durationMs)

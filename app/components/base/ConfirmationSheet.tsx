@@ -8,6 +8,7 @@ import { ErrorText } from "./ErrorText"
 interface ConfirmationSheetProps {
   isVisible?: boolean
   title: string
+  titleAction?: ReactNode
   description?: string
   children?: ReactNode
   confirmLabel: string

@@ -10,6 +10,8 @@ import { Text } from "./Text"
 export interface SheetProps {
   onClose: () => void
   title?: string
+  /** An IconButton at the end of the title. */
+  titleAction?: ReactNode
   description?: string
   children?: ReactNode
   /** Buttons, pinned below the scrolling content. Include one that closes the sheet. */
@@ -19,7 +21,14 @@ export interface SheetProps {
 const ENTRANCE_OFFSET = 48
 
 /** A scrim and a bottom panel: the content of a BottomModal or of a transparent route. */
-export function Sheet({ onClose, title, description, children, footer }: SheetProps): ReactElement {
+export function Sheet({
+  onClose,
+  title,
+  titleAction,
+  description,
+  children,
+  footer,
+}: SheetProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const offset = useSharedValue(ENTRANCE_OFFSET)
@@ -47,9 +56,12 @@ export function Sheet({ onClose, title, description, children, footer }: SheetPr
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {title !== undefined && (
             <View style={styles.heading}>
-              <Text role="heading" variant="header">
-                {title}
-              </Text>
+              <View style={styles.titleLine}>
+                <Text role="heading" variant="header" style={styles.title}>
+                  {title}
+                </Text>
+                {titleAction ? <View style={styles.titleAction}>{titleAction}</View> : null}
+              </View>
               {description !== undefined && <Text color="textSecondary">{description}</Text>}
             </View>
           )}
@@ -75,5 +87,8 @@ const useStyles = createStyleHook((colors) => ({
   },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl },
   heading: { gap: spacing.sm },
+  titleLine: { flexDirection: "row", alignItems: "center" },
+  title: { flex: 1 },
+  titleAction: { margin: -10, marginLeft: 0 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }))

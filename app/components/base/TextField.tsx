@@ -9,6 +9,7 @@ import {
 } from "react-native"
 
 import { createStyleHook, radii, sizes, spacing, typeScale, useTheme } from "@/theme"
+import { getLineLength } from "core/text/singleLineText"
 
 import { ErrorText } from "./ErrorText"
 import { Icon, type IconComponent } from "./Icon"
@@ -84,7 +85,7 @@ export function TextField({
 }
 
 function LengthCounter({ text, limit }: { text: string; limit: number }): ReactElement {
-  const length = [...text.trim()].length
+  const length = getLineLength(text)
   return (
     <Text variant="caption" color={length > limit ? "danger" : "textSecondary"}>
       {`${length}/${limit}`}

@@ -7,6 +7,7 @@ export const common = {
   done: "Done",
   loading: "Loading",
   openSettings: "Open Settings",
+  openSettingsFor: "Open Settings: {{settingName}}",
   save: "Save",
   settingsUnavailable: "That page couldn’t be opened. Look for it in your phone’s Settings.",
   tryAgain: "Try again",

@@ -1,1 +1,20 @@
-export const keys = {} as const
+export const keys = {
+  title: "Keys",
+  emptyTitle: "No keys yet",
+  emptyDescription: "Choose NFC tag or QR code in a profile, and its key shows up here.",
+  sections: { nfc: "Tags", qr: "Codes" },
+  usedBy: "Used by {{profileNames}}",
+  unused: "Not used by any profile",
+  editTitle: "Edit key",
+  name: "Name",
+  nameErrors: {
+    empty: "Give this key a name.",
+    tooLong: "Use {{maxLength}} characters or fewer.",
+  },
+  deleteKey: "Delete key",
+  deleteTitle: "Delete “{{label}}”?",
+  deleteDescription: "It will no longer lock or unlock anything, unless you add it again.",
+  inUseTitle: "“{{label}}” is in use",
+  inUseDescription_one: "To delete it, first give this profile another way to unlock.",
+  inUseDescription_other: "To delete it, first give these profiles another way to unlock.",
+} as const

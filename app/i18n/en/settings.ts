@@ -1,1 +1,19 @@
-export const settings = {} as const
+export const settings = {
+  title: "Settings",
+  blocking: "Blocking",
+  ready: "Ready",
+  needsAttention: "Check",
+  permissionMissing: "A permission is missing",
+  reliabilityDescription: "Battery and alarms",
+  noKeys: "None yet",
+  tagCount_one: "{{count}} tag",
+  tagCount_other: "{{count}} tags",
+  codeCount_one: "{{count}} code",
+  codeCount_other: "{{count}} codes",
+  privacy: "Privacy",
+  statistics: "Usage statistics",
+  statisticsDescription: "Anonymous counts, such as “a lock started”. Never which apps.",
+  crashReports: "Crash reports",
+  crashReportsDescription: "Sent without your name, your apps or anything on your screen.",
+  version: "Version {{versionName}}",
+} as const

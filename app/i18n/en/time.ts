@@ -2,6 +2,7 @@ export const time = {
   hours: "{{hours}}h",
   minutes: "{{minutes}}m",
   hoursAndMinutes: "{{hours}}h {{minutes}}m",
+  compactHoursAndMinutes: "{{hours}}h {{minutes}}",
   underOneMinute: "<1m",
   spokenHours_one: "{{count}} hour",
   spokenHours_other: "{{count}} hours",
