@@ -8,6 +8,8 @@ import { createRoot } from "react-dom/client"
 import type { RouteParameters } from "@/navigators/routes"
 import { createAppRuntime } from "@/runtime/createAppRuntime"
 
+import { ControlPanel } from "./controlPanel/ControlPanel"
+import { createPanelContainer } from "./controlPanel/panelContainer"
 import { PhoneScreen } from "./phoneScreen/PhoneScreen"
 import { startAlarmTimer } from "./simulator/alarms"
 import { PACKAGES } from "./simulator/appCatalog"
@@ -48,6 +50,11 @@ createRoot(document.getElementById("phone-screen")!).render(
 
 // The tests open /?screenOnly, which has no control panel and starts on the launcher.
 if (!new URLSearchParams(location.search).has("screenOnly")) {
+  createRoot(createPanelContainer()).render(
+    <SimulatorContext value={contextValue}>
+      <ControlPanel />
+    </SimulatorContext>
+  )
   phone.openApp(PACKAGES.blockerTags)
 }
 

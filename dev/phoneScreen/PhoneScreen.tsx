@@ -15,13 +15,16 @@ import { PACKAGES } from "../simulator/appCatalog"
 import { useDisplayState } from "../simulator/simulatorContext"
 
 export function PhoneScreen(): ReactElement {
-  const { foregroundPackage, overlay, permissionDialog, isShadeOpen, toasts } = useDisplayState()
+  const { foregroundPackage, awaitedRequest, permissionDialog, isShadeOpen, toasts } =
+    useDisplayState()
 
   return (
     <>
       <AppWindow />
       <ForegroundWindow packageName={foregroundPackage} />
-      {overlay && <BlockOverlay packageName={overlay.packageName} />}
+      {awaitedRequest?.type === "blockRequest" && (
+        <BlockOverlay key={awaitedRequest.id} packageName={awaitedRequest.packageName} />
+      )}
       {permissionDialog && <PermissionDialog {...permissionDialog} />}
       {isShadeOpen && <NotificationShade />}
       {toasts.length > 0 && <Toast key={toasts.length} text={toasts[toasts.length - 1]} />}

@@ -2,13 +2,14 @@ import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft"
 import type { ReactElement } from "react"
 
 import { getSettingSwitches, PAGE_TITLES } from "./settingSwitches"
+import { SwitchRow } from "./SwitchRow"
 import { useDisplayState, useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
 
 /** The top level lists every switch. A page that the app opens lists only its own. */
 export function SystemSettings(): ReactElement {
-  const { simulator } = useSimulatorContext()
+  const { phone, simulator } = useSimulatorContext()
   const { settingsPage } = useDisplayState()
-  const switches = getSettingSwitches(useStoredState(), simulator).filter(
+  const switches = getSettingSwitches(useStoredState(), phone).filter(
     ({ page }) => settingsPage === null || page === settingsPage
   )
 
@@ -19,18 +20,8 @@ export function SystemSettings(): ReactElement {
       </button>
       <h1>{settingsPage === null ? "Settings" : PAGE_TITLES[settingsPage]}</h1>
       <p>Blocker Tags</p>
-      {switches.map(({ label, isOn, isDisabled, setOn }) => (
-        <label key={label}>
-          {label}
-          <input
-            type="checkbox"
-            role="switch"
-            className="switch"
-            checked={isOn}
-            disabled={isDisabled}
-            onChange={() => setOn(!isOn)}
-          />
-        </label>
+      {switches.map(({ page, ...switchProps }) => (
+        <SwitchRow key={switchProps.label} {...switchProps} />
       ))}
     </section>
   )

@@ -142,6 +142,14 @@
   pointer-events: none;
 }
 
+.switch-row {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 16px;
+  cursor: pointer;
+}
+
 .switch {
   flex: none;
   width: 40px;

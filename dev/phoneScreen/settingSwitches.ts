@@ -1,14 +1,12 @@
 import type { SettingsPage } from "core/ports/permissions"
 
-import type { PermissionName, Simulator } from "../simulator/simulatorApi"
+import type { SwitchRowProps } from "./SwitchRow"
+import type { Phone } from "../simulator/phone"
+import type { PermissionName } from "../simulator/simulatorApi"
 import type { StoredState } from "../simulator/storedState"
 
-export interface SettingSwitch {
+interface SettingSwitch extends SwitchRowProps {
   page: SettingsPage
-  label: string
-  isOn: boolean
-  isDisabled?: boolean
-  setOn: (isOn: boolean) => Promise<void>
 }
 
 export const PAGE_TITLES: Record<SettingsPage, string> = {
@@ -23,12 +21,12 @@ export const PAGE_TITLES: Record<SettingsPage, string> = {
   tagIntents: "Launch via NFC",
 }
 
-export function getSettingSwitches(state: StoredState, simulator: Simulator): SettingSwitch[] {
+export function getSettingSwitches(state: StoredState, phone: Phone): SettingSwitch[] {
   const { permissions, traits, nfcState } = state
 
   function createSwitch(page: SettingsPage, name: PermissionName, label: string): SettingSwitch {
     const isOn = permissions[name]
-    return { page, label, isOn, setOn: (isGranted) => simulator.setPermission(name, isGranted) }
+    return { page, label, isOn, setOn: (isGranted) => phone.setPermission(name, isGranted) }
   }
 
   return [
@@ -46,20 +44,20 @@ export function getSettingSwitches(state: StoredState, simulator: Simulator): Se
       page: "appDetails",
       label: "Allow background usage",
       isOn: !traits.isBackgroundRestricted,
-      setOn: (isOn) => simulator.setDeviceTraits({ isBackgroundRestricted: !isOn }),
+      setOn: (isOn) => phone.setDeviceTraits({ isBackgroundRestricted: !isOn }),
     },
     {
       page: "nfc",
       label: "Use NFC",
       isOn: nfcState === "enabled",
       isDisabled: nfcState === "absent",
-      setOn: (isOn) => simulator.setNfcState(isOn ? "enabled" : "disabled"),
+      setOn: (isOn) => phone.setNfcState(isOn ? "enabled" : "disabled"),
     },
     {
       page: "tagIntents",
       label: "Allow launch via NFC",
       isOn: traits.isTagIntentAllowed,
-      setOn: (isTagIntentAllowed) => simulator.setDeviceTraits({ isTagIntentAllowed }),
+      setOn: (isTagIntentAllowed) => phone.setDeviceTraits({ isTagIntentAllowed }),
     },
   ]
 }

@@ -8,8 +8,8 @@
 
 .launcher {
   background:
-    radial-gradient(circle at 90% 10%, #4a5aa8, transparent 55%),
-    radial-gradient(circle at 0% 75%, #6a3f80, transparent 60%), #1b2140;
+    radial-gradient(circle at 100% 45%, #3d4c96, transparent 45%),
+    radial-gradient(circle at 0% 75%, #5d3873, transparent 50%), #11152b;
   color: #fff;
 }
 
@@ -93,17 +93,12 @@
   font-family: "Inter-Medium";
 }
 
-.system-settings label {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 16px;
+.system-settings .switch-row {
   margin-bottom: 3px;
   padding: 16px;
   border-radius: 14px;
   background: var(--system-surface);
   font-size: 16px;
-  cursor: pointer;
 }
 
 .block-overlay {

@@ -21,13 +21,14 @@ import { PACKAGES } from "./appCatalog"
 
 interface AppIcon {
   color: string
-  /** An SVG document with a 256 by 256 view box. */
+  /** An SVG document with a square view box. */
   glyph: string
 }
 
-const BLOCKER_TAGS_GLYPH = `<svg viewBox="0 0 256 256" fill="currentColor">
-  <path d="M148 22a108 108 0 1 0 82 70" fill="none" stroke="currentColor" stroke-width="28" stroke-linecap="round"/>
-  <circle cx="128" cy="112" r="30"/><path d="M116 124h24l10 54h-44z"/></svg>`
+const BLOCKER_TAGS_GLYPH = `<svg viewBox="1 1 22 22" fill="currentColor">
+  <path d="M20.69,9.67 A9,9 0 1 1 14.33,3.31" fill="none" stroke="currentColor"
+    stroke-width="2.2" stroke-linecap="round"/>
+  <path d="M10.9,12.86 A2.6,2.6 0 1 1 13.1,12.86 L13.8,16.2 L10.2,16.2 Z"/></svg>`
 
 const DEFAULT_ICON: AppIcon = { color: "#7A8794", glyph: squares }
 

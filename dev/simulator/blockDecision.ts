@@ -50,6 +50,10 @@ export function isInEffect(interval: BlockInterval, now: number): boolean {
   return (interval.startsAt ?? -Infinity) <= now && now < (interval.endsAt ?? Infinity)
 }
 
+export function isSuspended(interval: BlockInterval, now: number): boolean {
+  return interval.isResumption && now < (interval.startsAt ?? -Infinity)
+}
+
 /** The earliest instant after `now` at which a decision can change. */
 export function findNextBoundary(plan: EnforcementPlan, now: number): number | null {
   const boundaries = plan.intervals

@@ -32,7 +32,7 @@ export function createSimulator(phone: Phone, navigationRef: NavigationRef): Sim
 }
 
 function createMethods(phone: Phone, navigationRef: NavigationRef): Simulator {
-  const { storage, display, clock, enforcer } = phone
+  const { storage, display, clock } = phone
 
   function removeApps(packageNames: string[]): void {
     const removedNames = new Set(packageNames)
@@ -60,25 +60,16 @@ function createMethods(phone: Phone, navigationRef: NavigationRef): Simulator {
       if (wasAppResumed) phone.openApp(PACKAGES.blockerTags)
     },
     loadSampleData: () => loadSampleData(phone),
-    setPermission: async (name, granted) => {
-      await phone.setPermission(name, granted)
-      await phone.refreshResumedApp()
-    },
-    setNfcState: async (nfcState) => {
-      storage.update({ nfcState })
-      enforcer.enforce()
-    },
-    setDeviceTraits: async (traits) => {
-      storage.update({ traits: { ...storage.getValue().traits, ...traits } })
-      await phone.refreshResumedApp()
-    },
+    setPermission: (name, granted) => phone.setPermission(name, granted),
+    setNfcState: async (state) => phone.setNfcState(state),
+    setDeviceTraits: (traits) => phone.setDeviceTraits(traits),
     installApp: (app) => installApps([app]),
     installApps,
     uninstallApp: async (packageName) => {
       removeApps([packageName])
       if (display.getValue().foregroundPackage === packageName) phone.openLauncher()
     },
-    injectFault: async (name) => storage.update({ faults: [...storage.getValue().faults, name] }),
+    injectFault: async (name) => phone.setFault(name, true),
     clearFaults: async () => storage.update({ faults: [] }),
 
     launchApp: async (packageName) => {

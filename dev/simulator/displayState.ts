@@ -1,3 +1,4 @@
+import type { BlockRequest } from "core/ports/blocker"
 import type { RuntimePermission, SettingsPage } from "core/ports/permissions"
 
 import { PACKAGES } from "./appCatalog"
@@ -18,7 +19,8 @@ export interface DisplayState {
   /** Identifies the React Activity. null while there is none. */
   activityId: string | null
   isSplashVisible: boolean
-  overlay: { packageName: string; requestId: string } | null
+  /** The queued request that expects a screen. The overlay shows until it is acknowledged. */
+  awaitedRequest: BlockRequest | null
   permissionDialog: PermissionDialog | null
   isShadeOpen: boolean
 
@@ -33,7 +35,7 @@ export const INITIAL_DISPLAY_STATE: DisplayState = {
   settingsPage: null,
   activityId: null,
   isSplashVisible: false,
-  overlay: null,
+  awaitedRequest: null,
   permissionDialog: null,
   isShadeOpen: false,
   toasts: [],

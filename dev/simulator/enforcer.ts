@@ -6,8 +6,8 @@ import {
   type DeviceStatus,
   findBlockingLocks,
   findNextBoundary,
-  getLocks,
   isInEffect,
+  isSuspended,
   type Lock,
   type PackageCategory,
 } from "./blockDecision"
@@ -34,12 +34,11 @@ export class Enforcer {
     this.enforce()
   }
 
-  /** Covers the foreground app if it is blocked, and removes an overlay that has become stale. */
+  /** Covers the foreground app if it is blocked, and drops a request whose lock has ended. */
   enforce(): void {
-    const { display } = this.phone
-    const { overlay, foregroundPackage } = display.getValue()
-    if (overlay && this.getBlockingLocks(overlay.packageName).length === 0) {
-      display.update({ overlay: null })
+    const { awaitedRequest, foregroundPackage } = this.phone.display.getValue()
+    if (awaitedRequest && this.getBlockingLocks(awaitedRequest.packageName).length === 0) {
+      this.abandonRequest()
     }
     if (this.getBlockingLocks(foregroundPackage).length > 0) {
       this.requestScreen("blockRequest", foregroundPackage)
@@ -49,7 +48,7 @@ export class Enforcer {
   /** Shows the overlay, queues the request and starts the React Activity beneath the overlay. */
   requestScreen(type: BlockRequest["type"], packageName: string): void {
     const request = { ...this.createEventStamp(), type, packageName, isAwaitingScreen: true }
-    this.phone.display.update({ overlay: { packageName, requestId: request.id } })
+    this.phone.display.update({ awaitedRequest: request })
     this.queueEvent(request)
     this.phone.openApp(PACKAGES.blockerTags)
   }
@@ -62,25 +61,31 @@ export class Enforcer {
     this.queueEvent({ ...this.createEventStamp(), type: "tagScan", ...tag })
   }
 
+  getQueuedEvents(): BlockerEvent[] {
+    const { awaitedRequest } = this.phone.display.getValue()
+    const { queuedEvents } = this.phone.storage.getValue()
+    return queuedEvents.map((event) =>
+      event.type === "tagScan"
+        ? event
+        : { ...event, isAwaitingScreen: event.id === awaitedRequest?.id }
+    )
+  }
+
   acknowledgeEvents(eventIds: string[]): void {
     const { storage, display } = this.phone
     const { queuedEvents } = storage.getValue()
     storage.update({ queuedEvents: queuedEvents.filter(({ id }) => !eventIds.includes(id)) })
 
-    const { overlay } = display.getValue()
-    if (overlay && eventIds.includes(overlay.requestId)) display.update({ overlay: null })
+    const { awaitedRequest } = display.getValue()
+    if (awaitedRequest && eventIds.includes(awaitedRequest.id))
+      display.update({ awaitedRequest: null })
   }
 
-  /** The user has left or the process has died, so no queued request expects a screen. */
-  abandonScreenRequests(): void {
-    const { storage, display } = this.phone
-    const queuedEvents = storage
-      .getValue()
-      .queuedEvents.map((event) =>
-        event.type === "tagScan" ? event : { ...event, isAwaitingScreen: false }
-      )
-    storage.update({ queuedEvents })
-    display.update({ overlay: null })
+  /** The headless task then counts the attempt without showing a screen. */
+  abandonRequest(): void {
+    if (this.phone.display.getValue().awaitedRequest === null) return
+    this.phone.display.update({ awaitedRequest: null })
+    void this.phone.runHeadlessTask()
   }
 
   /** Empty while a permission that blocking needs is missing. */
@@ -101,10 +106,13 @@ export class Enforcer {
     return hasDetectionPermission && hasOverlayPermission
   }
 
-  hasLockInEffect(): boolean {
+  hasActiveSession(): boolean {
     const { plan } = this.phone.storage.getValue()
     const now = this.phone.clock.getNow()
-    return plan !== null && getLocks(plan).some(({ interval }) => isInEffect(interval, now))
+    return (
+      plan !== null &&
+      plan.intervals.some((interval) => isInEffect(interval, now) || isSuspended(interval, now))
+    )
   }
 
   getNextBoundary(): number | null {

@@ -9,14 +9,14 @@ export type NavigationRef = NavigationContainerRefWithCurrent<RouteParameters>
 
 /** Sends Android's Back to the topmost window. */
 export function goBack(phone: Phone, navigationRef: NavigationRef): void {
-  const { isShadeOpen, permissionDialog, overlay, foregroundPackage, callerPackage } =
+  const { isShadeOpen, permissionDialog, awaitedRequest, foregroundPackage, callerPackage } =
     phone.display.getValue()
 
   if (isShadeOpen) {
     phone.display.update({ isShadeOpen: false })
   } else if (permissionDialog) {
     permissionDialog.respond(false)
-  } else if (overlay) {
+  } else if (awaitedRequest) {
     phone.openLauncher()
   } else if (foregroundPackage !== PACKAGES.blockerTags) {
     phone.openApp(callerPackage)

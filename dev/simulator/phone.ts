@@ -1,11 +1,12 @@
 import type { SettingsPage } from "core/ports/permissions"
+import type { NfcState } from "core/ports/tagReader"
 
 import { PACKAGES } from "./appCatalog"
 import type { AppProcess } from "./appProcess"
 import { INITIAL_DISPLAY_STATE } from "./displayState"
 import { Enforcer } from "./enforcer"
 import { createSimulatedClock, type SimulatedClock } from "./simulatedClock"
-import type { FaultName, HapticEffect, PermissionName } from "./simulatorApi"
+import type { DeviceTraits, FaultName, HapticEffect, PermissionName } from "./simulatorApi"
 import { createStateStore, type StateStore } from "./stateStore"
 import type { StoredState } from "./storedState"
 
@@ -59,7 +60,7 @@ export class Phone {
   killProcess(): void {
     this.process?.context.kill()
     this.process = null
-    this.enforcer.abandonScreenRequests()
+    this.display.update({ awaitedRequest: null })
     this.finishActivity()
   }
 
@@ -85,7 +86,7 @@ export class Phone {
   openApp(packageName: string, settingsPage: SettingsPage | null = null): void {
     const { foregroundPackage, activityId, permissionDialog } = this.display.getValue()
     if (packageName !== PACKAGES.blockerTags) {
-      this.enforcer.abandonScreenRequests()
+      this.enforcer.abandonRequest()
     } else if (activityId === null) {
       this.startProcess()
       this.display.update({ activityId: crypto.randomUUID(), isSplashVisible: true })
@@ -111,12 +112,27 @@ export class Phone {
     if (name === "notifications" && !isGranted) this.storage.update({ notifications: [] })
 
     this.enforcer.enforce()
-    if (this.enforcer.hasLockInEffect() && this.enforcer.canBlock() !== couldBlock) {
-      await this.runHeadlessTask()
-    }
+    const hasPauseChanged =
+      this.enforcer.hasActiveSession() && this.enforcer.canBlock() !== couldBlock
+    await (hasPauseChanged ? this.runHeadlessTask() : this.refreshResumedApp())
   }
 
-  /** On a phone, such a change means leaving the app and coming back, which synchronizes it. */
+  setNfcState(nfcState: NfcState): void {
+    this.storage.update({ nfcState })
+    this.enforcer.enforce()
+  }
+
+  async setDeviceTraits(traits: Partial<DeviceTraits>): Promise<void> {
+    this.storage.update({ traits: { ...this.storage.getValue().traits, ...traits } })
+    await this.refreshResumedApp()
+  }
+
+  setFault(name: FaultName, isActive: boolean): void {
+    const otherFaults = this.storage.getValue().faults.filter((fault) => fault !== name)
+    this.storage.update({ faults: isActive ? [...otherFaults, name] : otherFaults })
+  }
+
+  /** A real user changes a setting outside the app, and returning to the app synchronizes it. */
   async refreshResumedApp(): Promise<void> {
     if (this.isAppResumed()) await this.runHeadlessTask()
   }

@@ -69,11 +69,10 @@ function createBlocker(phone: Phone): Blocker {
       if (phone.hasFault("planPublication")) throw new Error("Plan file could not be written")
       phone.enforcer.storePlan(structuredClone(plan))
     },
-    getQueuedEvents: async () => phone.storage.getValue().queuedEvents,
+    getQueuedEvents: async () => phone.enforcer.getQueuedEvents(),
     acknowledgeEvents: async (eventIds) => phone.enforcer.acknowledgeEvents(eventIds),
-    setUnlockScreenVisible: (isVisible) => {
-      if (isVisible) phone.display.update({ overlay: null })
-    },
+    // Matters only while a blocked app stays in front, in split screen, which is not simulated.
+    setUnlockScreenVisible: () => undefined,
     openLauncher: () => phone.openLauncher(),
     openApp: (packageName) => phone.openApp(packageName),
   }

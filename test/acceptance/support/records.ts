@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto"
 
+import type { Schedule } from "../../../core/schedules/schedule"
 import { PACKAGES } from "../../../dev/simulator/appCatalog"
 import { DESK_TAG_KEY, KITCHEN_CODE_KEY } from "../../../dev/simulator/sampleRecords"
 import type { KeyRecord, ProfileRecord } from "../../../dev/simulator/simulatorApi"
-import type { Schedule } from "../../../core/schedules/schedule"
 
 export { PACKAGES }
 export { DESK_TAG, hashCodeText, KITCHEN_CODE } from "../../../dev/simulator/sampleRecords"
