@@ -12,7 +12,7 @@ import {
   type SingleRow,
 } from "./lockTables"
 import type { Table } from "./table"
-import { rollBackTransaction, runTransaction } from "./transaction"
+import { runTransaction } from "./transaction"
 import { MAX_EMERGENCY_UNLOCK_COUNT } from "../emergency/emergencyState"
 import type { LockState } from "../lockState"
 import type { Database } from "../ports/database"
@@ -25,8 +25,6 @@ export async function loadLockState(
   reading: ClockReading,
   random: Random
 ): Promise<LockState> {
-  // A failure can leave the connection inside a transaction whose rows were never committed.
-  await rollBackTransaction(database)
   await database.execute("PRAGMA foreign_keys = ON")
   await applyMigrations(database, LOCK_MIGRATIONS)
 

@@ -8,12 +8,8 @@ export async function runTransaction<T>(database: Database, task: () => Promise<
     await database.execute("COMMIT")
     return result
   } catch (error) {
-    await rollBackTransaction(database)
+    // ROLLBACK fails if SQLite has already rolled back, as it does on a full disk.
+    await database.execute("ROLLBACK").catch(() => undefined)
     throw error
   }
-}
-
-/** Does nothing without an open transaction: SQLite rolls back by itself on a full disk. */
-export async function rollBackTransaction(database: Database): Promise<void> {
-  await database.execute("ROLLBACK").catch(() => undefined)
 }
