@@ -1,8 +1,9 @@
 import type { ReactElement } from "react"
 
 import { useHasTimedOut } from "./useHasTimedOut"
-import { formatChronometer } from "../simulator/notifications"
-import { useNow, useSimulatorContext } from "../simulator/simulatorContext"
+import { findLaunchableApp } from "../simulator/appCatalog"
+import { describeLocks, formatElapsedTime } from "../simulator/lockText"
+import { useNow, useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
 
 const HAND_OFF_TIMEOUT_MS = 5000
 
@@ -10,15 +11,17 @@ const HAND_OFF_TIMEOUT_MS = 5000
 export function BlockOverlay({ packageName }: { packageName: string }): ReactElement | null {
   const { phone } = useSimulatorContext()
   const now = useNow()
-  const lock = phone.enforcer.getBlockingLocks(packageName).at(0)
+  const state = useStoredState()
+  const locks = phone.enforcer.getBlockingLocks(packageName)
   const hasTimedOut = useHasTimedOut(HAND_OFF_TIMEOUT_MS)
-  if (!lock || hasTimedOut) return null
+  if (locks.length === 0 || hasTimedOut) return null
 
   return (
     <section className="system-window block-overlay" aria-label="Native overlay">
       <div>
-        <h1>{lock.profile.name}</h1>
-        <p>{formatChronometer(now - lock.interval.sessionStartedAt)}</p>
+        <h1>{findLaunchableApp(state.installedApps, packageName)?.label ?? "This app"} can wait</h1>
+        <p>{describeLocks(state, locks)}</p>
+        <time>{formatElapsedTime(locks, now)}</time>
       </div>
       <button onClick={() => phone.openLauncher()}>Go home</button>
       <button onClick={() => phone.enforcer.requestScreen("unlockRequest", packageName)}>

@@ -14,7 +14,7 @@ import {
 export function SystemBars(): ReactElement {
   const { phone } = useSimulatorContext()
   const { isShadeOpen } = useDisplayState()
-  const time = useFormattedNow({ hour: "2-digit", minute: "2-digit" })
+  const time = useFormattedNow()
   const hasNotifications = getVisibleNotifications(phone).length > 0
 
   // See .system-bars in phoneScreen.css for why there are two layers.

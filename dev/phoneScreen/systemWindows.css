@@ -110,10 +110,16 @@
 
 .block-overlay div {
   margin: auto 0;
+  font-size: 16px;
+}
+
+.block-overlay div h1 {
+  margin-bottom: 8px;
   font: 28px/34px "Inter-Bold";
 }
 
-.block-overlay div p {
+.block-overlay time {
+  display: block;
   margin-top: 24px;
   font: 60px/64px "Inter-Light";
 }

@@ -87,7 +87,7 @@ function resolveTimeZoneId(timeZoneId: string | undefined): string {
 
 const offsetFormatsByZone = new Map<string, Intl.DateTimeFormat>()
 
-function getUtcOffsetMs(timeZoneId: string, instant: number): number {
+export function getUtcOffsetMs(timeZoneId: string, instant: number): number {
   let format = offsetFormatsByZone.get(timeZoneId)
   if (!format) {
     format = new Intl.DateTimeFormat("en-US", { timeZone: timeZoneId, timeZoneName: "longOffset" })

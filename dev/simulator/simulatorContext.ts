@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useReducer, useSyncExternalStore } from 
 
 import type { DisplayState } from "./displayState"
 import type { NavigationRef } from "./goBack"
+import { formatInstant } from "./lockText"
 import type { Phone } from "./phone"
 import type { Simulator } from "./simulatorApi"
 import type { StoredState } from "./storedState"
@@ -45,14 +46,6 @@ export function useNow(): number {
   return phone.clock.getNow()
 }
 
-/** The phone's time, formatted in its zone and hour format. */
-export function useFormattedNow(options: Intl.DateTimeFormatOptions): string {
-  const { clock, traits } = useStoredState()
-  const hourCycle = traits.is24Hour ? "h23" : "h12"
-  const format = new Intl.DateTimeFormat("en-GB", {
-    ...options,
-    hourCycle,
-    timeZone: clock.timeZoneId,
-  })
-  return format.format(useNow())
+export function useFormattedNow(options?: Intl.DateTimeFormatOptions): string {
+  return formatInstant(useStoredState(), useNow(), options)
 }

@@ -71,3 +71,7 @@ export function createFreshState(options: { now?: number; timeZoneId?: string } 
     statsRequests: [],
   }
 }
+
+export function canScheduleExactAlarms({ permissions }: StoredState): boolean {
+  return permissions.exactAlarm || permissions.batteryExemption
+}

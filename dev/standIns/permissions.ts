@@ -2,6 +2,7 @@ import type { Permissions, RuntimePermission } from "core/ports/permissions"
 
 import { PACKAGES } from "../simulator/appCatalog"
 import type { Phone } from "../simulator/phone"
+import { canScheduleExactAlarms } from "../simulator/storedState"
 
 /** Android stops offering the dialog after this many denials. */
 const MAX_DENIAL_COUNT = 2
@@ -29,7 +30,7 @@ export function createPermissions(phone: Phone): Permissions {
     getStatus: async () => {
       const { permissions, traits } = storage.getValue()
       const { hasCamera, is24Hour, firstDayOfWeek, ...statusTraits } = traits
-      const exactAlarm = permissions.exactAlarm || permissions.batteryExemption
+      const exactAlarm = canScheduleExactAlarms(storage.getValue())
       return { ...permissions, ...statusTraits, exactAlarm }
     },
     openSettings: async (page) => phone.openApp(PACKAGES.settings, page),
