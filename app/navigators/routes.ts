@@ -30,9 +30,10 @@ export type RouteParameters = {
 
   Scanner: { intent: ScanIntent }
   TagSheet: { intent: ScanIntent }
-  ProfileChooser: { keyId: string }
+  /** `profileId` skips the choice, for a lock that only needs its confirmation. */
+  ProfileChooser: { keyId: string; profileId?: string }
   Hold: { profileId: string }
-  Block: { packageName: string; requestId: string }
+  Block: { packageName: string; requestId: string; isUnlockRequested: boolean }
 }
 
 export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<

@@ -1,1 +1,33 @@
-export const block = {} as const
+export const block = {
+  title: "{{app}} can wait",
+  unknownApp: "This app",
+  settingsApp: "Settings",
+  lockOn: "{{name}} is on",
+  lockOnUntil: "{{name}} is on until {{time}}",
+  twoLocks: "Two locks are on. It stays blocked until both end.",
+  severalLocks: "{{lockCount}} locks are on. It stays blocked until they all end.",
+  strictMode: "Strict mode covers system settings and uninstalling.",
+  until: "Until {{time}}",
+  noEndTime: "No end time",
+  timeLocked: "time locked",
+  timeLockedLabel: "Time locked: {{duration}}",
+  reminder: "“{{text}}”",
+  goHome: "Go home",
+  unlock: "Unlock",
+  unlockLabel: "Unlock {{name}}, {{detail}}",
+  endedTitle: "The lock has ended",
+  endedDescription: "{{app}} is available again.",
+  openApp: "Open {{app}}",
+  openUnknownApp: "Open the app",
+
+  breaks: {
+    take: "Take a break · {{count}} left",
+    takeFrom: "Take a break from {{name}} · {{count}} left",
+    waitTitle: "Your break is about to start",
+    waitDescription:
+      "{{name}} pauses for {{minutes}} minutes, then locks again by itself. Stay here to start it.",
+    secondsLeft_one: "{{count}} second",
+    secondsLeft_other: "{{count}} seconds",
+    remainingLabel: "Break time left: {{duration}}",
+  },
+} as const

@@ -1,1 +1,48 @@
-export const home = {} as const
+export const home = {
+  history: "History",
+  emergency: "Emergency",
+  settings: "Settings",
+  emptyTitle: "No profiles yet — create one",
+  emptyDescription:
+    "Pick the apps that distract you, then choose what unlocks them: a tag, a code or a long press.",
+  createProfile: "Create profile",
+  newProfile: "New profile",
+  profiles: "Profiles",
+  otherProfiles: "Other profiles",
+  allLocked: "All your profiles are locked.",
+  scan: "Scan a tag or code",
+  lockedToday: "Locked today",
+  lockedTodayLabel: "Locked today: {{duration}}",
+
+  lock: "Lock",
+  lockLabel: "Lock {{name}}",
+  editLabel: "Edit {{name}}, {{detail}}",
+  nextStartLabel: "Next lock: {{time}}",
+  noApps: "No apps to block. Tap to add some.",
+  allApps: "All apps",
+  allAppsExcept: "All apps but {{count}}",
+
+  locked: "Locked",
+  strictlyLocked: "Locked · Strict",
+  onBreak: "On a break",
+  since: "Since {{time}}",
+  ends: "Ends {{time}}",
+  resumes: "Blocking resumes at {{time}}",
+  breakLastsToEnd: "This break lasts until the lock ends",
+  endBreak: "End break",
+  endBreakLabel: "End break from {{name}}",
+  unlockHints: { nfc: "Tap your tag", qr: "Scan your code", press: "Hold to unlock" },
+  unlockLabel: "{{hint}}: {{name}}",
+
+  unpublishedTitle: "Your last change isn’t in effect yet",
+  unpublishedMessage: "It’s saved, but blocking couldn’t be updated. Tap to try again.",
+  restrictedTitle: "Battery use is restricted",
+  restrictedMessage: "Android may stop blocking and skip schedules. Tap to fix it.",
+  offer: {
+    title: "Keep your locks running",
+    description:
+      "Android can close Blocker Tags to save battery. One setting lets it start again by itself.",
+    accept: "Show me",
+    decline: "Not now",
+  },
+} as const
