@@ -16,6 +16,11 @@ export function LockedThemeProvider({ children }: PropsWithChildren): ReactEleme
   return <ThemeContext value={lockedTheme}>{children}</ThemeContext>
 }
 
+/** Keeps its subtree light, for an image that is printed. */
+export function LightThemeProvider({ children }: PropsWithChildren): ReactElement {
+  return <ThemeContext value={lightTheme}>{children}</ThemeContext>
+}
+
 export function useTheme(): Theme {
   return useContext(ThemeContext)
 }

@@ -1,5 +1,5 @@
 export { createStyleHook } from "./createStyleHook"
 export { durationsMs, radii, sizes, spacing } from "./metrics"
 export { type ColorName, type Colors, type Tone, toneColors } from "./palettes"
-export { LockedThemeProvider, ThemeProvider, useTheme } from "./ThemeProvider"
+export { LightThemeProvider, LockedThemeProvider, ThemeProvider, useTheme } from "./ThemeProvider"
 export { fontFamilies, type FontWeight, type TextVariant, typeScale } from "./typography"

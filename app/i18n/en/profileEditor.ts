@@ -1,1 +1,143 @@
-export const profileEditor = {} as const
+export const profileEditor = {
+  newTitle: "New profile",
+  editTitle: "Edit profile",
+  name: "Name",
+  namePlaceholder: "Deep work, Bedtime, Dinner…",
+  readOnlyRow: "{{text}}. Can’t be changed while locked.",
+  apps: {
+    label: { blockList: "Apps to block", allowList: "Block everything except" },
+    choose: "Choose apps",
+    allowNone: "No exceptions",
+    allowNoneHint: "Every app is blocked. Calls still work.",
+  },
+  method: {
+    label: "Unlock with",
+    chooseKey: { nfc: "Choose a tag", qr: "Choose a code" },
+    keyRow: "Key: {{label}}",
+    pressHint: "Hold a button for 2 seconds to unlock.",
+    nfcAbsent: "This phone has no NFC, so it can’t read tags.",
+    nfcOffTitle: "NFC is off",
+    nfcOffMessage: "Turn it on so that your phone can read your tag.",
+  },
+  timing: "Timing",
+  autoEnd: {
+    title: "End automatically",
+    description: "The lock ends by itself after this long. You can still unlock it sooner.",
+    off: "Off",
+    after: "After {{duration}}",
+    custom: "Custom",
+    hours: "Hours",
+    minutes: "Minutes",
+  },
+  schedule: {
+    add: "Add schedule",
+    newTitle: "New schedule",
+    editTitle: "Edit schedule",
+    remove: "Remove schedule",
+    days: "Days",
+    starts: "Starts",
+    ends: "Ends",
+    timeButton: "{{label}} {{time}}",
+    noEndTime: "No end time",
+    openEnded: "From {{start}}",
+    endsNextDay: "Ends next day",
+    staysOn: "Stays on until you unlock it",
+    toggle: "Schedule {{times}}",
+    firstStart: "First lock: {{time}}",
+    endedByAutoEnd: "“End automatically” ends this lock after {{duration}}.",
+    shortened: "“End automatically” ends a scheduled lock early, after {{duration}}.",
+    overlap: "Two schedules overlap. One that starts while this profile is locked is skipped.",
+    limit: "A profile can have up to {{count}} schedules.",
+    errors: {
+      daysOfWeek: "Choose at least one day.",
+      endTime: "Choose an end time that differs from the start time.",
+    },
+  },
+  exactAlarm: {
+    title: "Start schedules on time",
+    description:
+      "Your profile is saved. Allow “Alarms & reminders” so that it locks on the minute. Without it, Blocker Tags keeps running, with a notification, while a schedule is on.",
+    decline: "Not now",
+  },
+  options: {
+    title: "More options",
+    strict: {
+      title: "Strict mode",
+      subtitle: "Also blocks your phone’s Settings",
+      confirmTitle: "Turn on strict mode?",
+      settingsBlocked:
+        "During a lock you can’t open your phone’s Settings, so you can’t stop or uninstall Blocker Tags, take away its permissions or change the clock.",
+      alwaysAvailable: "Calls and emergency unlocks always work.",
+      exceptions:
+        "Settings opens again after 24 hours at most, during a break, and whenever the lock needs a permission, NFC or the camera turned back on.",
+      confirm: "Turn on",
+    },
+    breaks: {
+      title: "Breaks",
+      subtitle: "Pause a lock for a few minutes",
+      count: "Breaks per lock",
+      duration: "Length of each break",
+      minutes: "{{count}} min",
+      strictNote: "A break also lets you open your phone’s Settings.",
+    },
+    allowList: {
+      title: "Block everything except",
+      subtitle: "Only the apps you choose stay open",
+      choose_zero: "Choose apps to allow",
+      choose_one: "Change the {{count}} allowed app",
+      choose_other: "Change the {{count}} allowed apps",
+    },
+    reminder: {
+      title: "Reminder",
+      placeholder: "Why does this time matter?",
+      hint: "Shown when you open a blocked app.",
+    },
+  },
+  locked: {
+    title: "This profile is locked",
+    message: {
+      blockList: "You can rename it and add apps. Anything that loosens the lock has to wait.",
+      allowList:
+        "You can rename it and allow fewer apps. Anything that loosens the lock has to wait.",
+    },
+    conflict:
+      "The lock started while you were editing. The marked changes can’t be saved until it ends.",
+    revert: "Undo those changes",
+  },
+  deletion: {
+    action: "Delete profile",
+    title: "Delete “{{name}}”?",
+    description: "Its schedules are deleted too. Your keys and your history stay.",
+    refusedTitle: "Unlock it first",
+    refusedDescription: "“{{name}}” can’t be deleted while its lock is on.",
+  },
+  discard: {
+    title: "Discard your changes?",
+    description: "They haven’t been saved yet.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
+  errors: {
+    locked: "This can’t be changed while the lock is on.",
+    name: {
+      empty: "Give this profile a name.",
+      tooLong: "Use {{limit}} characters or fewer.",
+      duplicate: "Another profile already has this name.",
+    },
+    apps: {
+      empty: "Choose at least one app to block.",
+      tooMany: "Choose {{limit}} apps or fewer.",
+    },
+    key: {
+      nfc: "Choose the tag that unlocks this profile.",
+      qr: "Choose the code that unlocks this profile.",
+    },
+    autoEndMinutes: "Choose a time from 5 minutes to 24 hours.",
+    schedules: {
+      invalid: "A schedule needs at least one day, and different start and end times.",
+      tooMany: "Keep {{limit}} schedules or fewer.",
+    },
+    suspensionPolicy: "Choose 1 to 3 breaks of 5, 10 or 15 minutes.",
+    reminderText: "Use {{limit}} characters or fewer.",
+  },
+} as const

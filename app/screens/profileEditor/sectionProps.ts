@@ -1,0 +1,8 @@
+import type { ErrorMessages } from "./translateErrors"
+import type { GetFieldRef } from "./useErrorScrolling"
+import type { ProfileForm } from "./useProfileForm"
+
+export interface SectionProps extends Pick<ProfileForm, "draft" | "lockedDraft" | "updateDraft"> {
+  errorMessages: ErrorMessages
+  getFieldRef: GetFieldRef
+}
