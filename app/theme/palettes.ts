@@ -12,6 +12,8 @@ export interface Colors {
   dangerTint: string
   warning: string
   warningTint: string
+  /** Behind secondary text: a disabled button or a neutral notice. */
+  neutralTint: string
   /** Translucent. Dims the screen behind a sheet, or the camera image around the viewfinder. */
   scrim: string
 }
@@ -39,6 +41,7 @@ export const lightTheme: Theme = {
     dangerTint: "#FCEAE4",
     warning: "#855000",
     warningTint: "#FFF1D6",
+    neutralTint: "#E4E9E4",
     scrim: "#0D131099",
   },
 }
@@ -59,6 +62,7 @@ export const darkTheme: Theme = {
     dangerTint: "#40211A",
     warning: "#F5C56B",
     warningTint: "#3A2E14",
+    neutralTint: "#252F29",
     scrim: "#000000A6",
   },
 }
@@ -79,6 +83,7 @@ export const lockedTheme: Theme = {
     dangerTint: "#4A2018",
     warning: "#F5C56B",
     warningTint: "#3A2E14",
+    neutralTint: "#254433",
     scrim: "#04140CD1",
   },
 }
@@ -89,5 +94,5 @@ export const toneColors = {
   primary: { foreground: "primary", background: "primaryTint" },
   warning: { foreground: "warning", background: "warningTint" },
   danger: { foreground: "danger", background: "dangerTint" },
-  neutral: { foreground: "textSecondary", background: "border" },
+  neutral: { foreground: "textSecondary", background: "neutralTint" },
 } as const satisfies Record<Tone, { foreground: ColorName; background: ColorName }>

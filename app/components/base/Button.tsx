@@ -55,7 +55,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
-        background && { backgroundColor: colors[isDisabled ? "border" : background] },
+        background && { backgroundColor: colors[isDisabled ? "neutralTint" : background] },
         variant === "outline" && { borderWidth: 1, borderColor: colors.border },
         style,
       ]}

@@ -27,7 +27,7 @@ export function Header({ title, leading = "back", actions }: HeaderProps): React
       {typeof leading === "string" ? (
         <IconButton
           icon={leading === "back" ? ArrowLeftIcon : XIcon}
-          label={t(`common.${leading}`)}
+          label={leading === "back" ? t("common.back") : t("common.close")}
           onPress={navigation.goBack}
         />
       ) : (
