@@ -4,9 +4,12 @@ import { Pool } from "pg"
 import { applyMigrations } from "./applyMigrations"
 import { describeError } from "../describeError"
 
-// Their sum is below the app's 10 s request timeout, so the app receives the 503.
+// A request waits 9 s at most, so the app receives the 503 before its own 10 s timeout.
 const CONNECTION_TIMEOUT_MS = 3000
-const QUERY_TIMEOUT_MS = 5000
+/** Enforced by PostgreSQL, which frees the backend. */
+const STATEMENT_TIMEOUT_MS = 5000
+/** Enforced by the client, for a database that does not respond at all. */
+const QUERY_TIMEOUT_MS = 6000
 
 export interface ServerDatabase {
   /** Applies pending migrations on first use, and again on each use until that has succeeded. */
@@ -20,7 +23,11 @@ export function connectDatabase(databaseUrl: string, logger: FastifyBaseLogger):
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
   }
-  const pool = new Pool({ ...clientConfig, query_timeout: QUERY_TIMEOUT_MS })
+  const pool = new Pool({
+    ...clientConfig,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  })
   pool.on("error", (error) => logger.warn(`Idle database connection lost: ${describeError(error)}`))
   let migration: Promise<void> | null = null
 

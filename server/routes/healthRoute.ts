@@ -4,7 +4,7 @@ import type { ServerDatabase } from "../database/connectDatabase"
 import { reportDatabaseFailure } from "../httpError"
 
 export function addHealthRoute(server: FastifyInstance, database: ServerDatabase): void {
-  server.get("/health", { logLevel: "warn", config: { rateLimit: false } }, async (request) => {
+  server.get("/health", { config: { rateLimit: false } }, async (request) => {
     try {
       const pool = await database.getPool()
       await pool.query("SELECT 1")

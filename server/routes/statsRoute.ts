@@ -13,13 +13,19 @@ interface StatsRequest {
   Body: { events: StatsEvent[] }
 }
 
+export const statsFormats = {
+  // Checks the shape only, which is cheaper than Ajv's date-time. PostgreSQL checks the ranges.
+  "ISO 8601 with a UTC offset":
+    /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{1,9})?(?:Z|[+-]\d\d(?::?\d\d)?)$/,
+}
+
 const eventSchema = {
   type: "object",
   required: ["eventName", "timestamp"],
   additionalProperties: false,
   properties: {
     eventName: { type: "string", pattern: "^[a-z][a-z0-9_]{0,63}$" },
-    timestamp: { type: "string", maxLength: 40, format: "date-time" },
+    timestamp: { type: "string", format: "ISO 8601 with a UTC offset" },
   },
 }
 
@@ -36,7 +42,7 @@ const schema = {
   },
 }
 
-/** SQLSTATE class 22. The date-time format admits values that timestamptz lacks, such as year 0. */
+/** SQLSTATE class 22, which a timestamp out of range causes, such as 30 February. */
 function isDataException(error: unknown): error is DatabaseError {
   return error instanceof DatabaseError && error.code?.startsWith("22") === true
 }

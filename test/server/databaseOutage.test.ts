@@ -5,12 +5,12 @@ import {
   countStoredEvents,
   getHealthStatus,
   postStats,
-  useDatabasePerTest,
+  setUpDatabasePerTest,
 } from "./support/testServer"
 import { waitUntil } from "./support/waitUntil"
 import { countStorageErrors, createBatches, postBatches } from "../../dev/server/statsLoad"
 
-const database = useDatabasePerTest()
+const database = setUpDatabasePerTest()
 let proxy
 
 const startServer = () => database.startServer({ DATABASE_URL: proxy.url })

@@ -1,10 +1,10 @@
 import { Client } from "pg"
 
-import { getHealthStatus, postStats, useDatabasePerTest } from "./support/testServer"
+import { getHealthStatus, postStats, setUpDatabasePerTest } from "./support/testServer"
 import { waitUntil } from "./support/waitUntil"
 import { queryDatabase } from "../../dev/server/temporaryDatabase"
 
-const database = useDatabasePerTest()
+const database = setUpDatabasePerTest()
 
 it.each([
   ["DATABASE_URL", ""],
@@ -43,7 +43,9 @@ it("finishes a pending request after SIGTERM, closes its connection and exits wi
   await lockHolder.connect()
   await lockHolder.query("BEGIN; LOCK TABLE stats_events")
   const pendingResponse = postStats(server.url)
-  await waitUntil(() => server.getLog().includes("incoming request"))
+  const waitingLockQuery =
+    "SELECT FROM pg_locks WHERE relation = 'stats_events'::regclass AND NOT granted"
+  await waitUntil(async () => (await lockHolder.query(waitingLockQuery)).rowCount > 0)
 
   const exitCode = server.stop()
   await waitUntil(() => server.getLog().includes("shutting down"))

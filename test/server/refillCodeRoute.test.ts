@@ -1,11 +1,11 @@
-import { post, useSharedServer } from "./support/testServer"
+import { post, setUpSharedServer } from "./support/testServer"
 import { issueTestRefillCode, TEST_REFILL_PUBLIC_KEY } from "../../dev/signing/testRefillKey"
 
 const installId = "3f2b8c1e-7a4d-4e9b-9c55-0d1e2f3a4b5c"
 const otherInstallId = "11111111-2222-4333-8444-555555555555"
 
 describe("with REFILL_PUBLIC_KEY", () => {
-  const server = useSharedServer({ REFILL_PUBLIC_KEY: TEST_REFILL_PUBLIC_KEY })
+  const server = setUpSharedServer({ REFILL_PUBLIC_KEY: TEST_REFILL_PUBLIC_KEY })
   const verifyCode = (body) => post(`${server.getUrl()}/v1/refill-codes/verify`, body)
 
   it("accepts a code and an install ID as pasted from an email", async () => {
@@ -32,7 +32,7 @@ describe("with REFILL_PUBLIC_KEY", () => {
 })
 
 describe("without REFILL_PUBLIC_KEY", () => {
-  const server = useSharedServer()
+  const server = setUpSharedServer()
 
   it("answers 503", async () => {
     const body = { installId, code: issueTestRefillCode(installId) }

@@ -3,11 +3,11 @@ import { createHttpStatsEndpoint } from "core/telemetry/httpStatsEndpoint"
 
 import { startDatabaseProxy } from "./support/databaseProxy"
 import { runSupportCommand } from "./support/runSupportCommand"
-import { countStoredEvents, postStats, useDatabasePerTest } from "./support/testServer"
+import { countStoredEvents, postStats, setUpDatabasePerTest } from "./support/testServer"
 import { waitUntil } from "./support/waitUntil"
 import { createTelemetryPorts, START_TIME } from "../core/telemetry/telemetryPorts"
 
-const database = useDatabasePerTest()
+const database = setUpDatabasePerTest()
 
 function reportStats(options = [], databaseUrl = database.getUrl()) {
   return runSupportCommand(["report-stats", ...options], { DATABASE_URL: databaseUrl })

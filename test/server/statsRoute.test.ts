@@ -1,9 +1,9 @@
 import fc from "fast-check"
 import { randomUUID } from "node:crypto"
 
-import { countStoredEvents, postStats, useSharedServer, validEvent } from "./support/testServer"
+import { countStoredEvents, postStats, setUpSharedServer, validEvent } from "./support/testServer"
 
-const server = useSharedServer()
+const server = setUpSharedServer()
 const postBody = (body, headers = {}) => postStats(server.getUrl(), headers, body)
 const countEvents = () => countStoredEvents(server.getDatabaseUrl())
 const createBody = (eventFields) => ({ events: [validEvent, { ...validEvent, ...eventFields }] })
@@ -85,9 +85,9 @@ describe("bad input", () => {
       "a timestamp without a zone",
       createBody({ timestamp: "2026-03-02T09:00:00" }),
       400,
-      "date-time",
+      "ISO 8601",
     ],
-    ["30 February", createBody({ timestamp: "2026-02-30T09:00:00Z" }), 400, "date-time"],
+    ["30 February", createBody({ timestamp: "2026-02-30T09:00:00Z" }), 400, "invalid timestamp"],
     ["year 0", createBody({ timestamp: "0000-01-01T00:00:00Z" }), 400, "invalid timestamp"],
     ["a body over 64 KiB", JSON.stringify(createBody({})).padEnd(65_537), 413, "too large"],
   ])("refuses %s, names the cause and stores nothing", async (_title, body, status, cause) => {

@@ -4,7 +4,7 @@ import { createTemporaryDatabase, queryDatabase } from "../../../dev/server/temp
 export const validEvent = { eventName: "lock_started", timestamp: "2026-03-02T09:00:00.000Z" }
 
 /** Gives each test of the file an empty database, and stops the servers that it started. */
-export function useDatabasePerTest() {
+export function setUpDatabasePerTest() {
   let database
   let servers
 
@@ -29,7 +29,7 @@ export function useDatabasePerTest() {
 }
 
 /** Starts one server and one database for all the tests of the file. */
-export function useSharedServer(environment = {}) {
+export function setUpSharedServer(environment = {}) {
   let database
   let server
 
