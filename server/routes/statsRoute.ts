@@ -16,7 +16,7 @@ interface StatsRequest {
 export const statsFormats = {
   // Checks the shape only, which is cheaper than Ajv's date-time. PostgreSQL checks the ranges.
   "ISO 8601 with a UTC offset":
-    /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{1,9})?(?:Z|[+-]\d\d(?::?\d\d)?)$/,
+    /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(?:\.\d{1,9})?(?:Z|[+-]\d\d(?::?\d\d)?)$/,
 }
 
 const eventSchema = {

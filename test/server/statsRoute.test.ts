@@ -19,7 +19,7 @@ describe("a valid batch", () => {
     expect(await countEvents()).toBe(500)
   })
 
-  it.each(["1970-01-01T00:00:00Z", "2026-03-02T14:30:00+05:30", "2099-12-31T23:59:59.123456Z"])(
+  it.each(["1970-01-01T00:00:00Z", "2026-03-02 14:30:00+05:30", "2099-12-31T23:59:59.123456Z"])(
     "may hold the timestamp %s",
     async (timestamp) => {
       expect((await postBody(createBody({ timestamp }))).status).toBe(204)
