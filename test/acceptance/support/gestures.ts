@@ -5,6 +5,10 @@ export async function holdPointer(target: Locator, durationMs: number): Promise<
   const page = target.page()
   await target.hover()
   await page.mouse.down()
-  await page.waitForTimeout(durationMs)
+  // A timer in the page fires after the gesture's timer of equal length, however slow the machine.
+  await page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    durationMs
+  )
   await page.mouse.up()
 }

@@ -1,0 +1,77 @@
+import type { Locator } from "@playwright/test"
+import { execFileSync } from "node:child_process"
+
+import { getButton, getVisibleText, lockProfile } from "./steps"
+import { expect, test } from "../support/fixtures"
+import { buildProfile, PACKAGES } from "../support/records"
+
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/
+
+function issueRefillCode(installId: string) {
+  return execFileSync("npm", ["run", "-s", "support", "--", "issue-refill-code", installId], {
+    encoding: "utf8",
+    env: { ...process.env, REFILL_PRIVATE_KEY_FILE: "dev/signing/refill-private.pem" },
+  })
+}
+
+async function expectRemainingCount(phone: Locator, count: number) {
+  await expect(phone.getByLabel(`${count} of 6 emergency unlocks left`)).toBeVisible()
+}
+
+async function spendUnlock(phone: Locator) {
+  await getButton(phone, "Use one").click()
+  await getButton(phone, "Unlock everything").click()
+  await expect(getVisibleText(phone, "Every lock has ended.")).toBeVisible()
+}
+
+async function lockAndOpenEmergency(phone: Locator) {
+  await lockProfile(phone, "Focus")
+  await getButton(phone, "Emergency").click()
+}
+
+async function submitRefillCode(phone: Locator, code: string) {
+  await phone.getByRole("textbox", { name: "Refill code" }).fill(code)
+  await getButton(phone, "Refill").click()
+}
+
+test("check 9: an emergency unlock ends every lock and leaves 5", async ({
+  openHome,
+  phone,
+  simulator,
+}) => {
+  const dinner = buildProfile({ name: "Dinner", blockedPackages: [PACKAGES.mail] })
+  await openHome({ profiles: [buildProfile(), dinner] })
+  await lockProfile(phone, "Dinner")
+  await lockAndOpenEmergency(phone)
+  await expectRemainingCount(phone, 6)
+
+  await spendUnlock(phone)
+
+  await expectRemainingCount(phone, 5)
+  expect(await simulator.getSessions()).toMatchObject([
+    { endedBy: "emergency" },
+    { endedBy: "emergency" },
+  ])
+  expect(await simulator.launchApp(PACKAGES.clips)).toBe("opened")
+})
+
+test("check 9: at 0, a code from support refills once", async ({ openHome, phone }) => {
+  await openHome({ profiles: [buildProfile()] })
+  for (let index = 0; index < 6; index += 1) {
+    await lockAndOpenEmergency(phone)
+    await spendUnlock(phone)
+    await getButton(phone, "Back").click()
+  }
+  await lockAndOpenEmergency(phone)
+  await expectRemainingCount(phone, 0)
+  await expect(getButton(phone, "Use one")).toBeDisabled()
+  const code = issueRefillCode(await getVisibleText(phone, UUID_PATTERN).innerText())
+
+  await submitRefillCode(phone, code)
+  await expectRemainingCount(phone, 6)
+
+  await spendUnlock(phone)
+  await submitRefillCode(phone, code)
+  await expect(getVisibleText(phone, "This code has already been used")).toBeVisible()
+  await expectRemainingCount(phone, 5)
+})
