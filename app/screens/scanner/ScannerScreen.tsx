@@ -14,6 +14,11 @@ export function ScannerScreen({ route }: ScreenProps<"Scanner">): ReactElement {
   const { promptValues, submitScan, errorMessage, retryHint, confirmation } =
     useScannerScreen(intent)
 
+  async function handleCode(text: string): Promise<"retry" | undefined> {
+    const result = await submitScan({ type: "qr", text })
+    return result?.type === "ignored" ? "retry" : undefined
+  }
+
   if (confirmation) {
     return (
       <LockedThemeProvider>
@@ -28,7 +33,7 @@ export function ScannerScreen({ route }: ScreenProps<"Scanner">): ReactElement {
       title={t(`scanner.codeTitles.${intent.type}`, promptValues)}
       hint={retryHint ?? t(`scanner.codeHints.${intent.type}`, promptValues)}
       errorMessage={errorMessage}
-      onCodeScanned={(text) => submitScan({ type: "qr", text })}
+      onCodeScanned={handleCode}
       footer={<ScannerActions keyType="qr" intent={intent} />}
     />
   )
