@@ -4,4 +4,4 @@ export const radii = { control: 10, card: 12, sheet: 20, pill: 999 } as const
 
 export const sizes = { touchTarget: 48, row: 56, header: 56, maxContentWidth: 600 } as const
 
-export const durationsMs = { short: 150, long: 250 } as const
+export const durationsMs = { short: 150, long: 250, confirmation: 900 } as const

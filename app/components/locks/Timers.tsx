@@ -23,7 +23,7 @@ export function ElapsedTimer({ startedAt }: { startedAt: number }): ReactElement
       variant="timer"
     >
       {text.slice(0, -SECONDS_SUFFIX_LENGTH)}
-      <Text variant="timer" color="textSecondary" style={styles.seconds}>
+      <Text variant="timer" color="textSecondary" style={styles.suffix}>
         {text.slice(-SECONDS_SUFFIX_LENGTH)}
       </Text>
     </Text>
@@ -42,10 +42,13 @@ export function SuspensionTimer({ endsAt }: { endsAt: number }): ReactElement {
       variant="timer"
     >
       {formatTimer(remainingMs)}
+      <Text variant="timer" color="textSecondary" style={styles.suffix}>
+        {t("block.breaks.remainingSuffix")}
+      </Text>
     </Text>
   )
 }
 
 const styles = StyleSheet.create({
-  seconds: { fontSize: 30, letterSpacing: 0 },
+  suffix: { fontSize: 30, letterSpacing: 0 },
 })

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
 import { useEffect } from "react"
 
-const CONFIRMATION_DURATION_MS = 900
+import { durationsMs } from "@/theme"
 
 /** Once `isComplete`, removes the calling screen after its confirmation has been visible. */
 export function useAutoClose(isComplete: boolean): void {
@@ -12,7 +12,7 @@ export function useAutoClose(isComplete: boolean): void {
     const timeout = setTimeout(() => {
       // Without `target`, the action would remove the top screen, which may be another one by now.
       navigation.dispatch((state) => ({ ...StackActions.pop(), target: state.key }))
-    }, CONFIRMATION_DURATION_MS)
+    }, durationsMs.confirmation)
     return () => clearTimeout(timeout)
   }, [navigation, isComplete])
 }

@@ -40,8 +40,8 @@ export function BlockScreen({ navigation, route }: ScreenProps<"Block">): ReactE
     runtime.acknowledgeBlockRequest(requestId).catch(reportError)
   }
 
-  const header = (
-    <View style={styles.header}>
+  const emergencyButton = (
+    <View style={styles.emergency}>
       <IconButton
         icon={LifebuoyIcon}
         label={t("home.emergency")}
@@ -73,7 +73,7 @@ export function BlockScreen({ navigation, route }: ScreenProps<"Block">): ReactE
   return (
     <LockedThemeProvider>
       <View style={styles.screen} onLayout={handleLayout}>
-        <Screen header={oldestLock && header} footer={footer} contentStyle={styles.content}>
+        <Screen footer={footer} contentStyle={styles.content}>
           <BlockedAppIcon app={app} />
           <Text role="heading" variant="title" align="center" style={styles.title}>
             {oldestLock ? t("block.title", { app: appLabel }) : t("block.endedTitle")}
@@ -85,6 +85,7 @@ export function BlockScreen({ navigation, route }: ScreenProps<"Block">): ReactE
               {t("block.endedDescription", { app: appLabel })}
             </Text>
           )}
+          {oldestLock && emergencyButton}
         </Screen>
       </View>
     </LockedThemeProvider>
@@ -93,7 +94,7 @@ export function BlockScreen({ navigation, route }: ScreenProps<"Block">): ReactE
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: { alignItems: "flex-end", paddingHorizontal: spacing.xs },
-  content: { justifyContent: "center", paddingTop: 0 },
-  title: { marginTop: spacing.lg, marginBottom: spacing.sm },
+  emergency: { position: "absolute", top: spacing.xs, right: spacing.xs },
+  content: { justifyContent: "center", paddingTop: spacing.lg },
+  title: { marginTop: spacing.xl, marginBottom: spacing.sm },
 })

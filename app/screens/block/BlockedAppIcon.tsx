@@ -21,7 +21,7 @@ export function BlockedAppIcon({ app }: { app: BlockedApp }): ReactElement {
     return (
       <Rings size={size} innerSize={iconSize * 1.7}>
         <View>
-          <View style={isBlocked && styles.dimmed}>
+          <View style={isBlocked && !app.isSystemSettings && styles.dimmed}>
             {app.isSystemSettings ? (
               <IconTile icon={GearSixIcon} tone="neutral" size={iconSize} />
             ) : (

@@ -32,9 +32,10 @@ export function useBlockedApp(packageName: string): BlockedApp {
     if (label === null) void runtime.refreshAppList().then(() => setIsListRefreshed(true))
   }, [runtime, label])
 
-  const isSystemSettings = label === null && isListLoaded && isListRefreshed
+  const settingsLocks = getLocksBlockingSettings(activeLocks, now)
+  const [wasStrictAtRequest] = useState(settingsLocks.length > 0)
+  const isSystemSettings = wasStrictAtRequest && label === null && isListLoaded && isListRefreshed
   const appLocks = isSystemSettings ? [] : getLocksBlockingApp(activeLocks, packageName, now)
-  const locks =
-    label === null && appLocks.length === 0 ? getLocksBlockingSettings(activeLocks, now) : appLocks
+  const locks = label === null && appLocks.length === 0 ? settingsLocks : appLocks
   return { packageName, label, isSystemSettings, locks }
 }

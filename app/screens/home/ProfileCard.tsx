@@ -96,9 +96,11 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 14, paddingBottom: spacing.xs },
-  heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
   identity: {
-    flex: 1,
+    flexGrow: 1,
+    // At a large font scale on a narrow screen, the button wraps instead of squeezing the name.
+    flexBasis: 156,
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
