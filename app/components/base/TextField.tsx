@@ -118,5 +118,11 @@ const useStyles = createStyleHook((colors) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  trailing: { minWidth: sizes.touchTarget, alignItems: "center", marginRight: -spacing.md },
+  trailing: {
+    minWidth: sizes.touchTarget,
+    alignItems: "center",
+    marginRight: -spacing.md,
+    // Overlaps the border, so that the field keeps its height when an IconButton appears.
+    marginVertical: -1,
+  },
 }))
