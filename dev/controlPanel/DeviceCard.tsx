@@ -2,10 +2,10 @@ import type { ReactElement } from "react"
 
 import { PanelCard } from "./PanelCard"
 import { SelectRow } from "./SelectRow"
-import { getSettingSwitches } from "../phoneScreen/settingSwitches"
+import { useSettingSwitches } from "../phoneScreen/settingSwitches"
 import { SwitchRow } from "../phoneScreen/SwitchRow"
 import { PACKAGES, PREINSTALLED_APPS } from "../simulator/appCatalog"
-import { useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
+import { useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
 
 const MANUFACTURER_LABELS = {
   Google: "Google",
@@ -17,13 +17,15 @@ const REMOVABLE_APPS = PREINSTALLED_APPS.filter((app) => app.packageName === PAC
 
 export function DeviceCard(): ReactElement {
   const { phone, simulator } = useSimulatorContext()
-  const state = useStoredState()
-  const { traits, nfcState, installedApps } = state
+  const settingSwitches = useSettingSwitches()
+  const traits = useStoredField("traits")
+  const nfcState = useStoredField("nfcState")
+  const installedApps = useStoredField("installedApps")
 
   return (
     <>
       <PanelCard title="System settings" hint="These work even while strict mode covers Settings.">
-        {getSettingSwitches(state, phone).map(({ page, ...switchProps }) => (
+        {settingSwitches.map(({ page, ...switchProps }) => (
           <SwitchRow key={switchProps.label} {...switchProps} />
         ))}
       </PanelCard>

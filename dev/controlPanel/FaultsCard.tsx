@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { PanelCard } from "./PanelCard"
 import { SwitchRow } from "../phoneScreen/SwitchRow"
 import type { FaultName } from "../simulator/simulatorApi"
-import { useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
+import { useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
 
 const FAULT_LABELS: Record<FaultName, string> = {
   storageOpen: "Database fails to open",
@@ -20,7 +20,7 @@ const FAULT_LABELS: Record<FaultName, string> = {
 
 export function FaultsCard(): ReactElement {
   const { phone } = useSimulatorContext()
-  const { faults } = useStoredState()
+  const faults = useStoredField("faults")
 
   return (
     <PanelCard title="Faults" hint="The database opens at start, so kill the app to see that one.">

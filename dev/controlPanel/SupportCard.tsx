@@ -2,14 +2,14 @@ import { type ReactElement, useState } from "react"
 
 import { PanelCard } from "./PanelCard"
 import { issueTestRefillCode } from "../signing/testRefillKey"
-import { useDisplayState, useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
+import { useDisplayState, useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
 
 const LISTED_EVENT_COUNT = 5
 
 export function SupportCard(): ReactElement {
   const { simulator } = useSimulatorContext()
   const [refillCode, setRefillCode] = useState<string | null>(null)
-  const events = useStoredState().statsRequests.flatMap((request) => request.events)
+  const events = useStoredField("statsRequests").flatMap((request) => request.events)
   const sharedText = useDisplayState().sharedItems.findLast((item) => item.type === "sharedText")
   const destination = import.meta.env.HAS_SERVER ? "the server" : "the logging stand-in"
 

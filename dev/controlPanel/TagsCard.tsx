@@ -4,7 +4,7 @@ import type { ReactElement } from "react"
 import { PanelCard } from "./PanelCard"
 import { DESK_TAG } from "../simulator/sampleRecords"
 import type { SimulatedTag } from "../simulator/simulatorApi"
-import { useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
+import { useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
 
 interface SampleTag extends SimulatedTag {
   uid: string
@@ -41,7 +41,7 @@ const SAMPLE_TAGS: SampleTag[] = [
 
 export function TagsCard(): ReactElement {
   const { simulator } = useSimulatorContext()
-  const { tagPayloadsByUid } = useStoredState()
+  const tagPayloadsByUid = useStoredField("tagPayloadsByUid")
 
   return (
     <PanelCard title="NFC tags" hint="Click one to tap it on the phone.">

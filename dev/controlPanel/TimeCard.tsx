@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { PanelCard } from "./PanelCard"
 import { SelectRow } from "./SelectRow"
 import { SwitchRow } from "../phoneScreen/SwitchRow"
-import { useFormattedNow, useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
+import { useFormattedNow, useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
 
 const MINUTE_MS = 60_000
 const MINUTES_BY_LABEL = { "1 min": 1, "5 min": 5, "1 hour": 60, "1 day": 1440 }
@@ -21,7 +21,8 @@ const TIME_ZONE_IDS = [
 
 export function TimeCard(): ReactElement {
   const { phone, simulator } = useSimulatorContext()
-  const { clock, traits } = useStoredState()
+  const clock = useStoredField("clock")
+  const traits = useStoredField("traits")
   const time = useFormattedNow({ timeStyle: "medium" })
   const date = useFormattedNow({ dateStyle: "full" })
   const zoneLabels = Object.fromEntries([...TIME_ZONE_IDS, clock.timeZoneId].map((id) => [id, id]))

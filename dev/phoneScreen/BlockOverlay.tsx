@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { useHasTimedOut } from "./useHasTimedOut"
 import { findLaunchableApp } from "../simulator/appCatalog"
 import { describeLocks, formatElapsedTime } from "../simulator/lockText"
-import { useNow, useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
+import { useNow, useSimulatorContext } from "../simulator/simulatorContext"
 
 const HAND_OFF_TIMEOUT_MS = 5000
 
@@ -11,7 +11,7 @@ const HAND_OFF_TIMEOUT_MS = 5000
 export function BlockOverlay({ packageName }: { packageName: string }): ReactElement | null {
   const { phone } = useSimulatorContext()
   const now = useNow()
-  const state = useStoredState()
+  const state = phone.storage.getValue()
   const locks = phone.enforcer.getBlockingLocks(packageName)
   const hasTimedOut = useHasTimedOut(HAND_OFF_TIMEOUT_MS)
   if (locks.length === 0 || hasTimedOut) return null

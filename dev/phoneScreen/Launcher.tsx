@@ -4,22 +4,26 @@ import type { InstalledApp } from "core/ports/installedApps"
 
 import { AppIcon } from "./AppIcon"
 import { PROTECTED_APPS } from "../simulator/appCatalog"
-import { useFormattedNow, useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
+import { useFormattedNow, useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
 
 /** Keeps the launcher quick when a test installs thousands of apps. */
 const MAX_ICON_COUNT = 60
 
 export function Launcher(): ReactElement {
-  const { installedApps } = useStoredState()
-  const date = useFormattedNow({ weekday: "long", day: "numeric", month: "long" })
+  const installedApps = useStoredField("installedApps")
 
   return (
     <section className="system-window launcher" aria-label="Launcher">
-      <p className="launcher-date">{date}</p>
+      <LauncherDate />
       <AppGrid className="launcher-apps" apps={installedApps.slice(0, MAX_ICON_COUNT)} />
       <AppGrid className="launcher-dock" apps={PROTECTED_APPS} />
     </section>
   )
+}
+
+function LauncherDate(): ReactElement {
+  const date = useFormattedNow({ weekday: "long", day: "numeric", month: "long" })
+  return <p className="launcher-date">{date}</p>
 }
 
 function AppGrid({ className, apps }: { className: string; apps: InstalledApp[] }): ReactElement {

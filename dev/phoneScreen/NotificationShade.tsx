@@ -2,14 +2,19 @@ import type { ReactElement } from "react"
 
 import { AppIcon } from "./AppIcon"
 import { PACKAGES } from "../simulator/appCatalog"
-import { getVisibleNotifications, tapNotification } from "../simulator/notifications"
-import { useFormattedNow, useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
+import { tapNotification } from "../simulator/notifications"
+import {
+  useFormattedNow,
+  useVisibleNotifications,
+  useSimulatorContext,
+  useStoredField,
+} from "../simulator/simulatorContext"
 
 export function NotificationShade(): ReactElement {
   const { phone } = useSimulatorContext()
-  const { permissions } = useStoredState()
+  const permissions = useStoredField("permissions")
   const date = useFormattedNow({ weekday: "short", day: "numeric", month: "short" })
-  const notifications = getVisibleNotifications(phone)
+  const notifications = useVisibleNotifications()
 
   return (
     <section

@@ -3,10 +3,10 @@ import type { ReactElement } from "react"
 import { AppIcon } from "./AppIcon"
 import { findLaunchableApp } from "../simulator/appCatalog"
 import { getAppColor } from "../simulator/appIcons"
-import { useStoredState } from "../simulator/simulatorContext"
+import { useStoredField } from "../simulator/simulatorContext"
 
 export function OtherApp({ packageName }: { packageName: string }): ReactElement {
-  const label = findLaunchableApp(useStoredState().installedApps, packageName)?.label
+  const label = findLaunchableApp(useStoredField("installedApps"), packageName)?.label
   const color = getAppColor(packageName)
 
   return (

@@ -3,11 +3,11 @@ import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey"
 import { WifiHighIcon } from "phosphor-react-native/src/icons/WifiHigh"
 import type { ReactElement } from "react"
 
-import { getVisibleNotifications } from "../simulator/notifications"
 import {
   useDisplayState,
   useFormattedNow,
   useSimulatorContext,
+  useVisibleNotifications,
 } from "../simulator/simulatorContext"
 
 /** The bars are not buttons and hold no text node, so a test's locators match only the app. */
@@ -15,7 +15,7 @@ export function SystemBars(): ReactElement {
   const { phone } = useSimulatorContext()
   const { isShadeOpen } = useDisplayState()
   const time = useFormattedNow()
-  const hasNotifications = getVisibleNotifications(phone).length > 0
+  const hasNotifications = useVisibleNotifications().length > 0
 
   // See .system-bars in phoneScreen.css for why there are two layers.
   const layers = ["inverting-layer", "desaturating-layer"].map((layerName) => (

@@ -1,15 +1,15 @@
 import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft"
 import type { ReactElement } from "react"
 
-import { getSettingSwitches, PAGE_TITLES } from "./settingSwitches"
+import { PAGE_TITLES, useSettingSwitches } from "./settingSwitches"
 import { SwitchRow } from "./SwitchRow"
-import { useDisplayState, useSimulatorContext, useStoredState } from "../simulator/simulatorContext"
+import { useDisplayState, useSimulatorContext } from "../simulator/simulatorContext"
 
 /** The top level lists every switch. A page that the app opens lists only its own. */
 export function SystemSettings(): ReactElement {
-  const { phone, simulator } = useSimulatorContext()
+  const { simulator } = useSimulatorContext()
   const { settingsPage } = useDisplayState()
-  const switches = getSettingSwitches(useStoredState(), phone).filter(
+  const switches = useSettingSwitches().filter(
     ({ page }) => settingsPage === null || page === settingsPage
   )
 

@@ -1,9 +1,8 @@
 import type { SettingsPage } from "core/ports/permissions"
 
 import type { SwitchRowProps } from "./SwitchRow"
-import type { Phone } from "../simulator/phone"
 import type { PermissionName } from "../simulator/simulatorApi"
-import type { StoredState } from "../simulator/storedState"
+import { useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
 
 interface SettingSwitch extends SwitchRowProps {
   page: SettingsPage
@@ -21,8 +20,11 @@ export const PAGE_TITLES: Record<SettingsPage, string> = {
   tagIntents: "Launch via NFC",
 }
 
-export function getSettingSwitches(state: StoredState, phone: Phone): SettingSwitch[] {
-  const { permissions, traits, nfcState } = state
+export function useSettingSwitches(): SettingSwitch[] {
+  const { phone } = useSimulatorContext()
+  const permissions = useStoredField("permissions")
+  const traits = useStoredField("traits")
+  const nfcState = useStoredField("nfcState")
 
   function createSwitch(page: SettingsPage, name: PermissionName, label: string): SettingSwitch {
     const isOn = permissions[name]

@@ -1,17 +1,18 @@
 import type { Lock } from "./blockDecision"
+import { getDateTimeFormat } from "./dateTimeFormat"
 import type { StoredState } from "./storedState"
 
 // The wording follows android/app/src/main/res/values/strings.xml.
 
 /** Formats `instant` in the phone's zone and hour format. */
 export function formatInstant(
-  state: StoredState,
+  state: Pick<StoredState, "clock" | "traits">,
   instant: number,
   options: Intl.DateTimeFormatOptions = { hour: "2-digit", minute: "2-digit" }
 ): string {
   const hourCycle = state.traits.is24Hour ? "h23" : "h12"
   const timeZone = state.clock.timeZoneId
-  return new Intl.DateTimeFormat("en-GB", { ...options, hourCycle, timeZone }).format(instant)
+  return getDateTimeFormat({ ...options, hourCycle, timeZone }).format(instant)
 }
 
 /** Formats like Android's Chronometer: "04:07", then "1:04:07". */

@@ -28,5 +28,6 @@ export function tapNotification(phone: Phone, id: string): void {
 
 export function cancelNotification(phone: Phone, id: string): void {
   const { notifications } = phone.storage.getValue()
+  if (!notifications.some((posted) => posted.id === id)) return
   phone.storage.update({ notifications: notifications.filter((posted) => posted.id !== id) })
 }

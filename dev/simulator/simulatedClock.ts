@@ -1,5 +1,6 @@
 import type { Clock } from "core/ports/clock"
 
+import { getDateTimeFormat } from "./dateTimeFormat"
 import type { StateStore } from "./stateStore"
 import type { StoredState } from "./storedState"
 
@@ -81,18 +82,12 @@ function getBaseTime(isFrozen: boolean): number {
 
 /** Defaults to the computer's zone. Throws a RangeError for an unknown `timeZoneId`. */
 function resolveTimeZoneId(timeZoneId: string | undefined): string {
-  const format = new Intl.DateTimeFormat("en-US", { timeZone: timeZoneId })
+  const format = getDateTimeFormat({ timeZone: timeZoneId })
   return timeZoneId ?? format.resolvedOptions().timeZone
 }
 
-const offsetFormatsByZone = new Map<string, Intl.DateTimeFormat>()
-
 export function getUtcOffsetMs(timeZoneId: string, instant: number): number {
-  let format = offsetFormatsByZone.get(timeZoneId)
-  if (!format) {
-    format = new Intl.DateTimeFormat("en-US", { timeZone: timeZoneId, timeZoneName: "longOffset" })
-    offsetFormatsByZone.set(timeZoneId, format)
-  }
+  const format = getDateTimeFormat({ timeZone: timeZoneId, timeZoneName: "longOffset" })
   // The text ends in "GMT+05:30", or in "GMT" alone.
   const match = /GMT([+-])(\d\d):(\d\d)/.exec(format.format(instant))
   if (!match) return 0

@@ -3,8 +3,9 @@ import { createContext, use, useEffect, useReducer, useSyncExternalStore } from 
 import type { DisplayState } from "./displayState"
 import type { NavigationRef } from "./goBack"
 import { formatInstant } from "./lockText"
+import { getVisibleNotifications } from "./notifications"
 import type { Phone } from "./phone"
-import type { Simulator } from "./simulatorApi"
+import type { Simulator, VisibleNotification } from "./simulatorApi"
 import type { StoredState } from "./storedState"
 
 interface SimulatorContextValue {
@@ -26,15 +27,15 @@ export function useDisplayState(): DisplayState {
   return useSyncExternalStore(display.subscribe, display.getValue)
 }
 
-export function useStoredState(): StoredState {
+export function useStoredField<Name extends keyof StoredState>(name: Name): StoredState[Name] {
   const { storage } = useSimulatorContext().phone
-  return useSyncExternalStore(storage.subscribe, storage.getValue)
+  return useSyncExternalStore(storage.subscribe, () => storage.getValue()[name])
 }
 
 /** Renders again when the clock is moved, and every second while it runs by itself. */
 export function useNow(): number {
   const { phone } = useSimulatorContext()
-  const { isFrozen } = useStoredState().clock
+  const { isFrozen } = useStoredField("clock")
   const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0)
 
   useEffect(() => {
@@ -47,5 +48,16 @@ export function useNow(): number {
 }
 
 export function useFormattedNow(options?: Intl.DateTimeFormatOptions): string {
-  return formatInstant(useStoredState(), useNow(), options)
+  const state = { clock: useStoredField("clock"), traits: useStoredField("traits") }
+  return formatInstant(state, useNow(), options)
+}
+
+export function useVisibleNotifications(): VisibleNotification[] {
+  const { phone } = useSimulatorContext()
+  // getVisibleNotifications reads these itself, so the hooks only subscribe.
+  useStoredField("plan")
+  useStoredField("permissions")
+  useStoredField("notifications")
+  useNow()
+  return getVisibleNotifications(phone)
 }
