@@ -40,7 +40,7 @@ export function Text({
       {...nativeProps}
       style={[
         typeScale[variant],
-        { color: colors[color], textAlign: align },
+        { minWidth: 0, color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}

@@ -1,5 +1,6 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useRef } from "react"
 import { useTranslation } from "react-i18next"
+import type { ScrollView } from "react-native"
 
 import { Header, RowGroup, Screen, SectionLabel } from "@/components"
 import { useUnlockScreen } from "@/hooks"
@@ -10,15 +11,16 @@ import { UnlockCard } from "./UnlockCard"
 
 export function EmergencyScreen(): ReactElement {
   const { t } = useTranslation()
+  const scrollViewRef = useRef<ScrollView>(null)
   useUnlockScreen()
 
   return (
-    <Screen header={<Header title={t("emergency.title")} />}>
+    <Screen header={<Header title={t("emergency.title")} />} scrollViewRef={scrollViewRef}>
       <UnlockCard />
       <SectionLabel label={t("emergency.needMore")} />
       <RowGroup>
         <SupportDetails />
-        <RefillForm />
+        <RefillForm onResultLayout={() => scrollViewRef.current?.scrollToEnd()} />
       </RowGroup>
     </Screen>
   )

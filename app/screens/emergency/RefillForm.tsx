@@ -12,7 +12,12 @@ import { MAX_EMERGENCY_UNLOCK_COUNT } from "core/emergency/emergencyState"
 
 type EmergencyProps = ScreenProps<"Emergency">
 
-export function RefillForm(): ReactElement {
+interface RefillFormProps {
+  /** The result appears below the field, which can be outside the visible area. */
+  onResultLayout: () => void
+}
+
+export function RefillForm({ onResultLayout }: RefillFormProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation<EmergencyProps["navigation"]>()
   const scannedCode = useRoute<EmergencyProps["route"]>().params?.scannedRefillCode
@@ -75,14 +80,19 @@ export function RefillForm(): ReactElement {
           style={styles.button}
         />
       </View>
-      <ErrorText message={errorMessage} />
+      {errorMessage !== null && (
+        <View onLayout={onResultLayout}>
+          <ErrorText message={errorMessage} />
+        </View>
+      )}
       {isRefilled && isFull && (
-        <Notice
-          tone="primary"
-          isAnnounced
-          message={t("emergency.refilled", { maxCount: MAX_EMERGENCY_UNLOCK_COUNT })}
-          style={styles.notice}
-        />
+        <View onLayout={onResultLayout} style={styles.notice}>
+          <Notice
+            tone="primary"
+            isAnnounced
+            message={t("emergency.refilled", { maxCount: MAX_EMERGENCY_UNLOCK_COUNT })}
+          />
+        </View>
       )}
     </View>
   )

@@ -59,6 +59,8 @@ export function HistoryScreen(): ReactElement {
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        // A new session must not push the chart off the screen.
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>

@@ -106,7 +106,7 @@ function TriedAppRow(props: { packageName: string; launchCount: number }): React
 
 const styles = StyleSheet.create({
   figures: { flexDirection: "row", gap: 10, marginTop: 10 },
-  figureCard: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.xs },
+  figureCard: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
   figureLine: { flexDirection: "row", alignItems: "center", gap: 6 },
   figureValue: { flexShrink: 1 },
 })

@@ -15,10 +15,10 @@ function listKeys(resources, prefix = "") {
   )
 }
 
-/** A quoted key, or a template in which each substitution matches one level of a key. */
+/** Matches a key or a group of keys. Each substitution in a template matches one level. */
 function createKeyPattern(reference) {
   const literalParts = reference.split(/\$\{[^}]*\}/).map((part) => part.replaceAll(".", "\\."))
-  return new RegExp(`^${literalParts.join("[^.]+")}$`)
+  return new RegExp(`^${literalParts.join("[^.]+")}(\\.|$)`)
 }
 
 const definedKeys = listKeys(en)

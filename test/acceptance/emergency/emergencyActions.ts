@@ -1,0 +1,19 @@
+import { expect } from "../support/fixtures"
+import { DESK_TAG, MINUTE_MS } from "../support/records"
+
+export async function lockWithDeskTag(simulator) {
+  // A repeated scan is ignored for a few seconds.
+  await simulator.advanceTime(MINUTE_MS)
+  await simulator.tapTag(DESK_TAG)
+}
+
+export async function spendUnlock(phone) {
+  await phone.getByRole("button", { name: "Use one" }).click()
+  await phone.getByRole("button", { name: "Unlock everything" }).click()
+  await expect(phone.getByRole("dialog")).toBeHidden()
+}
+
+export async function submitRefillCode(phone, code) {
+  await phone.getByRole("textbox", { name: "Refill code" }).fill(code)
+  await phone.getByRole("button", { name: "Refill", exact: true }).click()
+}
