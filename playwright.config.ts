@@ -6,6 +6,20 @@ const port = process.env.PREVIEW_PORT ?? "5174"
 const previewUrl = `http://localhost:${port}`
 const viteOptions = "--config dev/vite.config.mts --mode development --logLevel error"
 
+const disabledChromiumFeatures = [
+  // Chromium renders its address bar's popups for every context, a quarter of a test's CPU time.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // --disable-features replaces Playwright's own list, so these repeat the entries that matter.
+  "AimEnabled",
+  "DialMediaRouteProvider",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "Translate",
+]
+
 function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH
   const command = "command -v chromium || command -v chromium-browser || command -v google-chrome"
@@ -29,7 +43,10 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${disabledChromiumFeatures.join(",")}`],
+    },
   },
   projects: [
     { name: "acceptance", testDir: "test/acceptance", testMatch: "**/*.spec.ts" },
