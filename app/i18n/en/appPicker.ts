@@ -18,10 +18,10 @@ export const appPicker = {
   noMatchDescription:
     "Check the spelling. Your phone app, home screen and Settings aren’t listed here.",
   failedTitle: "Your apps couldn’t be loaded",
-  failedDescription: "The apps you chose before are still in this profile.",
+  failedDescription: "This profile keeps the apps it had.",
   discard: {
     title: "Discard this selection?",
-    description: "Tap Done to keep the apps you chose.",
+    description: "The profile keeps the apps it had.",
     confirm: "Discard",
     cancel: "Keep choosing",
   },

@@ -1,8 +1,8 @@
 export const keySetup = {
   nfc: {
     title: "Choose a tag",
-    introTitle: "Any NFC sticker or card works",
-    introDescription: "Keep it somewhere you have to walk to. One tap locks, the next unlocks.",
+    introTitle: "Any NFC sticker works",
+    introDescription: "One tap locks, the next unlocks. Keep it out of reach.",
     storedKeys: "Your tags",
     newKey: "New tag",
     defaultLabel: "My tag",
@@ -12,7 +12,7 @@ export const keySetup = {
   qr: {
     title: "Choose a code",
     introTitle: "Any QR code works",
-    introDescription: "Keep it somewhere you have to walk to. One scan locks, the next unlocks.",
+    introDescription: "One scan locks, the next unlocks. Keep it out of reach.",
     storedKeys: "Your codes",
     newKey: "New code",
     defaultLabel: "My code",
@@ -30,7 +30,7 @@ export const keySetup = {
     },
     existing: {
       title: "Use existing tag",
-      subtitle: "A card or tag that stays as it is",
+      subtitle: "Leaves a card or tag as it is",
       waiting: "Tap the tag to use",
     },
     writingTitle: "Writing…",
@@ -52,14 +52,14 @@ export const keySetup = {
     unstableUidTitle: "Try another tag",
     unstableUid: {
       existingTag:
-        "This tag’s ID changes with each tap, so it can’t be recognised. Try another, or go back and choose “Write new tag”.",
-      readOnly: "This tag is read-only and its ID changes with each tap, so it can’t be a key.",
-      tooSmall: "This tag is too small and its ID changes with each tap, so it can’t be a key.",
+        "This tag doesn’t give the same ID each time. Try another, or go back and choose “Write new tag”.",
+      readOnly: "This tag is read-only and doesn’t give the same ID each time.",
+      tooSmall: "This tag is too small to write and doesn’t give the same ID each time.",
     },
     tapAnother: "Tap another tag",
     writtenTitle: "Tag written",
     recognisedTitle: "Tag recognised",
-    completeDescription: "Name it after the place where you’ll keep it.",
+    completeDescription: "Name it after where you’ll keep it.",
     mayOpenOtherApp:
       "This tag may open another app when you tap it. If it does, open Blocker Tags and use “Scan a tag or code”.",
     discard: {

@@ -17,7 +17,7 @@ export const profileEditor = {
     pressHint: "Hold a button for 2 seconds to unlock.",
     nfcAbsent: "This phone has no NFC, so it can’t read tags.",
     nfcOffTitle: "NFC is off",
-    nfcOffMessage: "Turn it on so that your phone can read your tag.",
+    nfcOffMessage: "Turn it on to use your tag.",
   },
   timing: "Timing",
   autoEnd: {
@@ -44,13 +44,13 @@ export const profileEditor = {
     staysOn: "Stays on until you unlock it",
     toggle: "Schedule {{times}}",
     firstStart: "First lock: {{time}}",
-    endedByAutoEnd: "“End automatically” ends this lock after {{duration}}.",
+    endedByAutoEnd: "Ends by itself after {{duration}}",
     shortened: "“End automatically” ends a scheduled lock early, after {{duration}}.",
     overlap: "Two schedules overlap. One that starts while this profile is locked is skipped.",
     limit: "A profile can have up to {{count}} schedules.",
     errors: {
       daysOfWeek: "Choose at least one day.",
-      endTime: "Choose an end time that differs from the start time.",
+      endTime: "Start and end can’t be the same time.",
     },
   },
   exactAlarm: {
@@ -82,7 +82,7 @@ export const profileEditor = {
     },
     allowList: {
       title: "Block everything except",
-      subtitle: "Only the apps you choose stay open",
+      subtitle: "Only your chosen apps open",
       choose_zero: "Choose apps to allow",
       choose_one: "Change the {{count}} allowed app",
       choose_other: "Change the {{count}} allowed apps",
@@ -96,9 +96,8 @@ export const profileEditor = {
   locked: {
     title: "This profile is locked",
     message: {
-      blockList: "You can rename it and add apps. Anything that loosens the lock has to wait.",
-      allowList:
-        "You can rename it and allow fewer apps. Anything that loosens the lock has to wait.",
+      blockList: "You can rename it and add apps, but not change how or when it unlocks.",
+      allowList: "You can rename it and allow fewer apps, but not change how or when it unlocks.",
     },
     conflict:
       "The lock started while you were editing. The marked changes can’t be saved until it ends.",

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list"
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple"
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey"
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass"
 import { XCircleIcon } from "phosphor-react-native/src/icons/XCircle"
 import { type ReactElement, useCallback, useDeferredValue, useMemo, useRef, useState } from "react"
@@ -120,7 +120,7 @@ function ListNote({
     return (
       <Notice
         tone="primary"
-        icon={LockSimpleIcon}
+        icon={LockKeyIcon}
         message={t(`appPicker.lockedNote.${blockingMode}`)}
         style={styles.note}
       />

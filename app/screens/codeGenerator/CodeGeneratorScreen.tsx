@@ -1,6 +1,6 @@
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple"
 import { ShareNetworkIcon } from "phosphor-react-native/src/icons/ShareNetwork"
-import { type ReactElement, useRef, useState } from "react"
+import { type ReactElement, useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { type ScrollView, StyleSheet, View } from "react-native"
 
@@ -49,6 +49,10 @@ export function CodeGeneratorScreen(): ReactElement {
     scrollViewRef.current?.scrollToEnd()
   }
 
+  useEffect(() => {
+    if (lastResult) revealControls()
+  }, [lastResult])
+
   function submitCode(): void {
     if (!form.validateLabel()) revealControls()
     else if (hasCopy) createKey()
@@ -62,13 +66,6 @@ export function CodeGeneratorScreen(): ReactElement {
       contentStyle={styles.content}
       footer={
         <>
-          {lastResult && (
-            <Notice
-              isAnnounced
-              tone={lastResult === "saved" || lastResult === "shared" ? "primary" : "danger"}
-              message={t(`keySetup.generator.results.${lastResult}`)}
-            />
-          )}
           <ErrorText message={form.errorMessage} />
           <Button label={t("keySetup.qr.use")} isBusy={form.isBusy} onPress={submitCode} />
         </>
@@ -103,6 +100,13 @@ export function CodeGeneratorScreen(): ReactElement {
             style={styles.action}
           />
         </View>
+        {lastResult && (
+          <Notice
+            isAnnounced
+            tone={lastResult === "saved" || lastResult === "shared" ? "primary" : "danger"}
+            message={t(`keySetup.generator.results.${lastResult}`)}
+          />
+        )}
       </View>
       <ConfirmationSheet
         isVisible={isConfirming}
@@ -130,5 +134,5 @@ const styles = StyleSheet.create({
   instruction: { maxWidth: 320, alignSelf: "center", gap: spacing.xs },
   controls: { gap: spacing.sm },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: "40%", flexBasis: 150 },
+  action: { flexGrow: 1, minWidth: "48%" },
 })

@@ -67,7 +67,7 @@ export function KeySetupScreen({ navigation, route }: ScreenProps<"KeySetup">): 
     <Screen header={<Header title={t(`keySetup.${keyType}.title`)} />}>
       {storedKeys.length === 0 ? (
         <EmptyState
-          illustration={<RingedIcon icon={METHOD_ICONS[keyType]} size={160} />}
+          illustration={<RingedIcon icon={METHOD_ICONS[keyType]} size={140} />}
           title={t(`keySetup.${keyType}.introTitle`)}
           description={t(`keySetup.${keyType}.introDescription`)}
         />

@@ -1,4 +1,4 @@
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple"
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey"
 import type { ComponentProps, ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -18,7 +18,7 @@ export function LockableRow({ isLocked, ...rowProps }: LockableRowProps): ReactE
       {...rowProps}
       aria-label={t("profileEditor.readOnlyRow", { text: rowProps["aria-label"] })}
       onPress={undefined}
-      trailing={<Icon icon={LockSimpleIcon} size={18} color="textSecondary" />}
+      trailing={<Icon icon={LockKeyIcon} size={18} color="textSecondary" />}
     />
   )
 }

@@ -1,4 +1,4 @@
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple"
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
@@ -16,7 +16,7 @@ export function LockedNotice({ blockingMode, hasLockViolations }: LockedNoticePr
   const { t } = useTranslation()
   return (
     <Notice
-      icon={LockSimpleIcon}
+      icon={LockKeyIcon}
       tone={hasLockViolations ? "warning" : "primary"}
       title={t("profileEditor.locked.title")}
       message={

@@ -23,7 +23,7 @@ import type { SectionProps } from "./sectionProps"
 import { ExactAlarmSheet } from "./timing/ExactAlarmSheet"
 import { TimingSection } from "./timing/TimingSection"
 import { translateErrors } from "./translateErrors"
-import { useErrorScrolling } from "./useErrorScrolling"
+import { useFormScrolling } from "./useFormScrolling"
 import { useProfileForm } from "./useProfileForm"
 import { useReturnedSelection } from "./useReturnedSelection"
 
@@ -41,7 +41,8 @@ export function ProfileEditorScreen(screenProps: ScreenProps<"ProfileEditor">): 
   const { draft, lockedDraft, updateDraft, errors } = form
   const guard = useDiscardGuard(form.hasUnsavedChanges)
   const { runCommand, isBusy, errorMessage } = useCommand()
-  const { scrollViewRef, contentRef, getFieldRef, scrollToFirstError } = useErrorScrolling(errors)
+  const { scrollViewRef, contentRef, getFieldRef, scrollToView, scrollToFirstError } =
+    useFormScrolling(errors)
   const [isRequestingExactAlarm, setIsRequestingExactAlarm] = useState(false)
   useReturnedSelection(screenProps, form)
 
@@ -119,7 +120,7 @@ export function ProfileEditorScreen(screenProps: ScreenProps<"ProfileEditor">): 
         <AppsSection {...sectionProps} />
         <MethodSection {...sectionProps} />
         <TimingSection {...sectionProps} />
-        <OptionsSection {...sectionProps} />
+        <OptionsSection {...sectionProps} scrollToView={scrollToView} />
       </View>
       <DiscardSheet guard={guard} texts={t("profileEditor.discard", { returnObjects: true })} />
       {isRequestingExactAlarm && <ExactAlarmSheet onClose={closeEditor} />}

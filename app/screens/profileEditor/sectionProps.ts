@@ -1,5 +1,5 @@
 import type { ErrorMessages } from "./translateErrors"
-import type { GetFieldRef } from "./useErrorScrolling"
+import type { GetFieldRef } from "./useFormScrolling"
 import type { ProfileForm } from "./useProfileForm"
 
 export interface SectionProps extends Pick<ProfileForm, "draft" | "lockedDraft" | "updateDraft"> {

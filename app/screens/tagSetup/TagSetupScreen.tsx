@@ -1,5 +1,6 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
+import type { ScrollView } from "react-native"
 
 import {
   Button,
@@ -20,10 +21,11 @@ import { KeyLabelField } from "../keySetup/KeyLabelField"
 import { useKeyForm } from "../keySetup/useKeyForm"
 import { useKeySelection } from "../keySetup/useKeySelection"
 
-export function TagSetupScreen({ navigation, route }: ScreenProps<"TagSetup">): ReactElement {
+export function TagSetupScreen({ route }: ScreenProps<"TagSetup">): ReactElement {
   const { mode } = route.params
   const { t } = useTranslation()
   const { registration, step } = useTagRegistration(mode)
+  const scrollViewRef = useRef<ScrollView>(null)
   const selectKey = useKeySelection()
   const guard = useDiscardGuard(step.type === "complete")
   const form = useKeyForm("nfc", (keyId) => {
@@ -31,7 +33,12 @@ export function TagSetupScreen({ navigation, route }: ScreenProps<"TagSetup">): 
     selectKey(keyId)
   })
 
-  function renderFooter(): ReactElement {
+  // On a small screen, errors and the name field are below the illustration.
+  useEffect(() => {
+    scrollViewRef.current?.scrollToEnd()
+  }, [step, form.labelErrorMessage])
+
+  function renderFooter(): ReactElement | null {
     if (step.type === "complete") {
       return (
         <>
@@ -56,11 +63,15 @@ export function TagSetupScreen({ navigation, route }: ScreenProps<"TagSetup">): 
         </>
       )
     }
-    return <Button label={t("common.cancel")} variant="tinted" onPress={navigation.goBack} />
+    return null
   }
 
   return (
-    <Screen header={<Header title={t(`keySetup.tag.${mode}.title`)} />} footer={renderFooter()}>
+    <Screen
+      scrollViewRef={scrollViewRef}
+      header={<Header title={t(`keySetup.tag.${mode}.title`)} />}
+      footer={renderFooter()}
+    >
       <NfcPrompt
         {...getStepPrompt(step, mode, t)}
         isComplete={step.type === "complete" || step.type === "alreadyKey"}

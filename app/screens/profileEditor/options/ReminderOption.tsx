@@ -24,6 +24,8 @@ export function ReminderOption({
         value={draft.reminderText ?? ""}
         lengthLimit={MAX_REMINDER_LENGTH}
         errorMessage={errorMessages.reminderText}
+        multiline
+        submitBehavior="blurAndSubmit"
         enterKeyHint="done"
         onChangeText={(reminderText) => updateDraft({ reminderText })}
       />

@@ -64,12 +64,12 @@ export function AutoEndSheet({
         </>
       }
     >
-      <View role="radiogroup" aria-label={t("profileEditor.autoEnd.title")} style={styles.row}>
+      <View role="radiogroup" aria-label={t("profileEditor.autoEnd.title")} style={styles.presets}>
         <Chip
           label={t("profileEditor.autoEnd.off")}
           isSelected={selectedMinutes === null}
           onPress={() => selectPreset(null)}
-          style={styles.cell}
+          style={styles.preset}
         />
         {PRESET_MINUTES.map((minutes) => (
           <Chip
@@ -78,18 +78,18 @@ export function AutoEndSheet({
             aria-label={formatSpokenDuration(minutes * MINUTE_MS)}
             isSelected={!customInput && minutes === presetMinutes}
             onPress={() => selectPreset(minutes)}
-            style={styles.cell}
+            style={styles.preset}
           />
         ))}
         <Chip
           label={t("profileEditor.autoEnd.custom")}
           isSelected={customInput !== null}
           onPress={() => setCustomInput(customInput ?? createDurationInput(presetMinutes ?? 0))}
-          style={styles.cell}
+          style={styles.preset}
         />
       </View>
       {customInput && (
-        <View style={styles.row}>
+        <View style={styles.fields}>
           {(["hours", "minutes"] as const).map((unit) => (
             <TextField
               key={unit}
@@ -100,7 +100,7 @@ export function AutoEndSheet({
               enterKeyHint="done"
               selectTextOnFocus
               onChangeText={(text) => setCustomInput({ ...customInput, [unit]: text })}
-              style={styles.cell}
+              style={styles.field}
             />
           ))}
         </View>
@@ -124,6 +124,14 @@ function parseDurationInput({ hours, minutes }: DurationInput): number {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  cell: { flexGrow: 1, flexBasis: "30%" },
+  presets: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: spacing.sm,
+  },
+  // Three to a row, unless a large font makes a label wider.
+  preset: { minWidth: "31.8%" },
+  fields: { flexDirection: "row", gap: spacing.sm },
+  field: { flex: 1 },
 })

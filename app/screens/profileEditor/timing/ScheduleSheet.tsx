@@ -55,6 +55,7 @@ export function ScheduleSheet({
     endTime: isOpenEnded ? null : endTime,
   }
   const errors = validateSchedule(schedule)
+  const isValid = !hasErrors(errors)
   const visibleErrors = isValidated ? errors : {}
   const firstStart = findFirstStart(schedule, zone, now)
   const openEndedNote =
@@ -66,7 +67,7 @@ export function ScheduleSheet({
 
   function confirmSchedule(): void {
     setIsValidated(true)
-    if (!hasErrors(errors)) onConfirm(schedule)
+    if (isValid) onConfirm(schedule)
   }
 
   return (
@@ -126,7 +127,7 @@ export function ScheduleSheet({
           }
           style={styles.toggleRow}
         />
-        {firstStart !== null && (
+        {isValid && firstStart !== null && (
           <Notice
             tone="primary"
             icon={CalendarCheckIcon}
@@ -135,10 +136,12 @@ export function ScheduleSheet({
             })}
           />
         )}
-        <ScheduleConflicts
-          schedules={[...otherSchedules, schedule]}
-          autoEndMinutes={autoEndMinutes}
-        />
+        {isValid && (
+          <ScheduleConflicts
+            schedules={[...otherSchedules, schedule]}
+            autoEndMinutes={autoEndMinutes}
+          />
+        )}
       </View>
     </BottomModal>
   )
