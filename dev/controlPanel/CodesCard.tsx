@@ -3,11 +3,11 @@ import { type ChangeEvent, type ReactElement, useState } from "react"
 import { decodeQrImage } from "./decodeQrImage"
 import { PanelCard } from "./PanelCard"
 import { KITCHEN_CODE } from "../simulator/sampleRecords"
-import { useDisplayState, useSimulatorContext } from "../simulator/simulatorContext"
+import { useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
 
 export function CodesCard(): ReactElement {
   const { phone, simulator } = useSimulatorContext()
-  const { sharedItems } = useDisplayState()
+  const sharedItems = useStoredField("sharedItems")
   const [typedText, setTypedText] = useState("https://example.com/any-code")
   const [problem, setProblem] = useState<string | null>(null)
   const imageUrls = sharedItems.flatMap((item) =>

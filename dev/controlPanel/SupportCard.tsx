@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react"
 
 import { PanelCard } from "./PanelCard"
 import { issueTestRefillCode } from "../signing/testRefillKey"
-import { useDisplayState, useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
+import { useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
 
 const LISTED_EVENT_COUNT = 5
 
@@ -10,7 +10,7 @@ export function SupportCard(): ReactElement {
   const { simulator } = useSimulatorContext()
   const [refillCode, setRefillCode] = useState<string | null>(null)
   const events = useStoredField("statsRequests").flatMap((request) => request.events)
-  const sharedText = useDisplayState().sharedItems.findLast((item) => item.type === "sharedText")
+  const sharedText = useStoredField("sharedItems").findLast((item) => item.type === "sharedText")
   const destination = import.meta.env.HAS_SERVER ? "the server" : "the logging stand-in"
 
   async function issueCode(): Promise<void> {

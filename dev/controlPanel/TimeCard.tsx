@@ -1,13 +1,14 @@
 import type { ReactElement } from "react"
 
+import { HOUR_MS, MINUTE_MS } from "core/time/durations"
+
 import { PanelCard } from "./PanelCard"
 import { SelectRow } from "./SelectRow"
 import { SwitchRow } from "../phoneScreen/SwitchRow"
 import { useFormattedNow, useSimulatorContext, useStoredField } from "../simulator/simulatorContext"
 
-const MINUTE_MS = 60_000
 const MINUTES_BY_LABEL = { "1 min": 1, "5 min": 5, "1 hour": 60, "1 day": 1440 }
-const CLOCK_CHANGE_MS = 180 * MINUTE_MS
+const CLOCK_CHANGE_MS = 3 * HOUR_MS
 
 const TIME_ZONE_IDS = [
   "America/Los_Angeles",

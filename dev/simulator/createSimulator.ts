@@ -117,7 +117,7 @@ function createMethods(phone: Phone, navigationRef: NavigationRef): Simulator {
     getNotifications: async () => getVisibleNotifications(phone),
     getStatsRequests: async () => storage.getValue().statsRequests,
     getTagPayload: async (uid) => storage.getValue().tagPayloadsByUid[uid] ?? null,
-    getSharedItems: async () => display.getValue().sharedItems,
+    getSharedItems: async () => storage.getValue().sharedItems,
     getToasts: async () => display.getValue().toasts,
     getHapticEffects: async () => display.getValue().hapticEffects,
   }

@@ -2,7 +2,7 @@ import type { BlockRequest } from "core/ports/blocker"
 import type { RuntimePermission, SettingsPage } from "core/ports/permissions"
 
 import { PACKAGES } from "./appCatalog"
-import type { HapticEffect, SharedItem } from "./simulatorApi"
+import type { HapticEffect } from "./simulatorApi"
 
 export interface PermissionDialog {
   permission: RuntimePermission
@@ -26,7 +26,6 @@ export interface DisplayState {
 
   toasts: string[]
   hapticEffects: HapticEffect[]
-  sharedItems: SharedItem[]
 }
 
 export const INITIAL_DISPLAY_STATE: DisplayState = {
@@ -40,5 +39,4 @@ export const INITIAL_DISPLAY_STATE: DisplayState = {
   isShadeOpen: false,
   toasts: [],
   hapticEffects: [],
-  sharedItems: [],
 }

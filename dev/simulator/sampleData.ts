@@ -1,5 +1,6 @@
 import type { Core } from "core/core"
 import type { KeyScan } from "core/keys/unlockKey"
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "core/time/durations"
 
 import { advanceTime } from "./alarms"
 import { PACKAGES } from "./appCatalog"
@@ -17,9 +18,6 @@ import {
 import { getCore, seedRecords } from "./seedRecords"
 import type { ProfileRecord } from "./simulatorApi"
 import { createFreshState } from "./storedState"
-
-const MINUTE_MS = 60_000
-const DAY_MS = 24 * 60 * MINUTE_MS
 
 interface SampleSession {
   daysAgo: number
@@ -64,7 +62,7 @@ export async function loadSampleData(phone: Phone): Promise<void> {
   await seedRecords(phone, { keys: [DESK_TAG_KEY, KITCHEN_CODE_KEY], profiles })
 
   for (const session of SAMPLE_SESSIONS) {
-    const startsAt = todayStart - session.daysAgo * DAY_MS + session.startHour * 60 * MINUTE_MS
+    const startsAt = todayStart - session.daysAgo * DAY_MS + session.startHour * HOUR_MS
     if (startsAt + (session.minutes + 1) * MINUTE_MS > now) break
     await advanceTime(phone, startsAt - phone.clock.getNow())
     await playSession(phone, session)

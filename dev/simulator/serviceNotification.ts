@@ -3,7 +3,7 @@ import { describeLocks, formatChronometer, formatElapsedTime, formatInstant } fr
 import type { VisibleNotification } from "./simulatorApi"
 import { canScheduleExactAlarms, type StoredState } from "./storedState"
 
-export const ONGOING_NOTIFICATION_ID = "ongoing-lock"
+const ONGOING_NOTIFICATION_ID = "ongoing-lock"
 
 /** The foreground service's notification. `body` starts with its chronometer, if it has one. */
 export function buildServiceNotification(

@@ -116,7 +116,7 @@ export interface Simulator {
   getStatsRequests(): Promise<StatsBatch[]>
   /** What the app last wrote to the tag `uid`. */
   getTagPayload(uid: string): Promise<string | null>
-  /** These three are oldest first, since the last reset or page load. */
+  /** These three are oldest first. */
   getSharedItems(): Promise<SharedItem[]>
   getToasts(): Promise<string[]>
   getHapticEffects(): Promise<HapticEffect[]>

@@ -9,7 +9,13 @@ import type { NfcState } from "core/ports/tagReader"
 
 import { PREINSTALLED_APPS } from "./appCatalog"
 import { type ClockState, createClockState } from "./simulatedClock"
-import type { DeviceTraits, FaultName, PermissionName, VisibleNotification } from "./simulatorApi"
+import type {
+  DeviceTraits,
+  FaultName,
+  PermissionName,
+  SharedItem,
+  VisibleNotification,
+} from "./simulatorApi"
 
 export interface PostedNotification extends VisibleNotification {
   action: NotificationAction
@@ -35,6 +41,7 @@ export interface StoredState {
 
   tagPayloadsByUid: Record<string, string>
   statsRequests: StatsBatch[]
+  sharedItems: SharedItem[]
 }
 
 export function createFreshState(options: { now?: number; timeZoneId?: string } = {}): StoredState {
@@ -69,6 +76,7 @@ export function createFreshState(options: { now?: number; timeZoneId?: string } 
     queuedEvents: [],
     tagPayloadsByUid: {},
     statsRequests: [],
+    sharedItems: [],
   }
 }
 

@@ -74,7 +74,10 @@ function createBlocker(phone: Phone): Blocker {
     // Matters only while a blocked app stays in front, in split screen, which is not simulated.
     setUnlockScreenVisible: () => undefined,
     openLauncher: () => phone.openLauncher(),
-    openApp: (packageName) => phone.openApp(packageName),
+    openApp: (packageName) => {
+      const { installedApps } = phone.storage.getValue()
+      if (findLaunchableApp(installedApps, packageName)) phone.openApp(packageName)
+    },
   }
 }
 

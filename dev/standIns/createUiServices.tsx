@@ -57,7 +57,7 @@ function createTagReader(phone: Phone, context: ProcessContext): TagReader {
 
 function createSharing(phone: Phone): Sharing {
   function recordItem(item: SharedItem): void {
-    phone.display.update({ sharedItems: [...phone.display.getValue().sharedItems, item] })
+    phone.storage.update({ sharedItems: [...phone.storage.getValue().sharedItems, item] })
   }
 
   return {
