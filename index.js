@@ -1,5 +1,3 @@
-import "react-native-get-random-values"
-
 import { AppRegistry } from "react-native"
 
 import { createAppRuntime } from "@/runtime/createAppRuntime"

@@ -1,10 +1,11 @@
+import "react-native-get-random-values"
+
 import uuid from "react-native-uuid"
 
 import type { Random } from "core/ports/random"
 
 const UUID_BYTE_COUNT = 16
 
-/** index.js installs crypto.getRandomValues. */
 export const random: Random = {
   // Without `random`, react-native-uuid takes its bytes from Math.random.
   createUuid: () =>

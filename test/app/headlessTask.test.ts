@@ -24,17 +24,18 @@ const UI_MODULE_PREFIXES = [
   "node_modules/react-native-worklets/",
 ]
 
+installSqlite()
+grantAllPermissions()
+// A DSN starts the crash reporter, as in a release. Nothing crashes, so nothing is sent.
+Config.SENTRY_DSN = "http://key@127.0.0.1:9/1"
+const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask")
+const setupPaths = new Set(Object.keys(require.cache))
+// Loaded outside beforeAll, whose timeout would otherwise include transforming every module.
+require("../../index")
+
 let evaluatedPaths
 
 beforeAll(async () => {
-  installSqlite()
-  grantAllPermissions()
-  // A DSN starts the crash reporter, as in a release. Nothing crashes, so nothing is sent.
-  Config.SENTRY_DSN = "http://key@127.0.0.1:9/1"
-  const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask")
-  const setupPaths = new Set(Object.keys(require.cache))
-
-  require("../../index")
   const taskProviders = Object.fromEntries(registerHeadlessTask.mock.calls)
   await taskProviders.BlockerTagsSynchronize()()
 
