@@ -13,14 +13,16 @@ const MISSING_CLASSPATH_DIAGNOSTICS = [
   "UNRESOLVED_REFERENCE_WRONG_RECEIVER",
 ]
 
+const CLASSPATH_INDEPENDENT_DIAGNOSTICS = ["REDECLARATION", "SYNTAX", "VAL_REASSIGNMENT"]
+
 /** kotlinc prints an unresolved type as "???" or "ERROR CLASS". */
 const UNRESOLVED_TYPE = /\?\?\?|ERROR CLASS/
 
 /**
  * On an unresolved receiver, kotlinc picks a standard library extension of the same name, such as
- * StringBuilder.set for AlarmManager.set, and then rejects its arguments.
+ * StringBuilder.set for AlarmManager.set or BigInteger.and for Int.and, and then rejects the types.
  */
-const EXTENSION_NAME_CALL = /\.(resolve|set)\(/
+const UNRELATED_EXTENSION = /\.(resolve|set)\(|'BigInteger'/
 
 interface Diagnostic {
   filePath: string
@@ -61,10 +63,10 @@ export function findCompilerDefects(
   )
   // An unresolved expression causes further type errors on its line.
   const isExplained = (diagnostic: Diagnostic): boolean =>
-    diagnostic.name !== "SYNTAX" &&
+    !CLASSPATH_INDEPENDENT_DIAGNOSTICS.includes(diagnostic.name) &&
     (unresolvedLines.has(getLine(diagnostic)) ||
       UNRESOLVED_TYPE.test(diagnostic.text) ||
-      (diagnostic.name.includes("ARGUMENT") && EXTENSION_NAME_CALL.test(diagnostic.text)))
+      UNRELATED_EXTENSION.test(diagnostic.text))
 
   return diagnostics
     .filter(
