@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require("@react-native/metro-config")
+const { withSentryConfig } = require("@sentry/react-native/metro")
 
-module.exports = getDefaultConfig(__dirname)
+// withSentryConfig leaves Sentry's browser-only and server-only modules out of the bundle.
+module.exports = withSentryConfig(getDefaultConfig(__dirname), {
+  enableSourceContextInDevelopment: false,
+  optionsFile: false,
+})
