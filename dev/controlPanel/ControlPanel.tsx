@@ -23,14 +23,16 @@ export function ControlPanel(): ReactElement {
   return (
     <>
       <header>
-        <div>
+        <hgroup>
           <h1>Phone simulator</h1>
           <p>The real app on a simulated Android. Both buttons erase the phone first.</p>
+        </hgroup>
+        <div className="button-row">
+          <button onClick={reinstallApp}>Fresh install</button>
+          <button className="primary" onClick={() => simulator.loadSampleData()}>
+            Load sample data
+          </button>
         </div>
-        <button onClick={reinstallApp}>Fresh install</button>
-        <button className="primary" onClick={() => simulator.loadSampleData()}>
-          Load sample data
-        </button>
       </header>
       <div className="panel-columns">
         <div>

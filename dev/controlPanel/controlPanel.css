@@ -70,8 +70,12 @@
   margin-bottom: 16px;
 }
 
-.control-panel > header div {
+.control-panel hgroup {
   flex: 1 1 300px;
+}
+
+.control-panel > header button {
+  flex: none;
 }
 
 .control-panel h1 {
