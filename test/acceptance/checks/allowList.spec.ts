@@ -1,4 +1,5 @@
-import { expectBlockScreen, lockProfile } from "./steps"
+import { expectBlockScreen } from "./steps"
+import { lockByPress } from "../locks/lockActions"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, PACKAGES } from "../support/records"
 
@@ -10,7 +11,7 @@ test.beforeEach(async ({ openHome, phone }) => {
   })
   const blockListProfile = buildProfile({ name: "Dinner", blockedPackages: [PACKAGES.messages] })
   await openHome({ profiles: [allowListProfile, blockListProfile] })
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
 })
 
 test("an allow list covers an app that it does not list", async ({ phone, simulator }) => {
@@ -37,7 +38,7 @@ test("an allow list leaves the protected apps open", async ({ simulator }) => {
 })
 
 test("an allowed app stays covered by another profile's lock", async ({ phone, simulator }) => {
-  await lockProfile(phone, "Dinner")
+  await lockByPress(phone, "Dinner")
 
   expect(await simulator.launchApp(PACKAGES.messages)).toBe("blocked")
 })

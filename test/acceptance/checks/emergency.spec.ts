@@ -1,7 +1,9 @@
 import type { Locator } from "@playwright/test"
 import { execFileSync } from "node:child_process"
 
-import { getButton, getVisibleText, lockProfile } from "./steps"
+import { getVisibleText } from "./steps"
+import { spendUnlock, submitRefillCode } from "../emergency/emergencyActions"
+import { getButton, lockByPress, spendAllEmergencyUnlocks } from "../locks/lockActions"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, PACKAGES } from "../support/records"
 
@@ -18,20 +20,9 @@ async function expectRemainingCount(phone: Locator, count: number) {
   await expect(phone.getByLabel(`${count} of 6 emergency unlocks left`)).toBeVisible()
 }
 
-async function spendUnlock(phone: Locator) {
-  await getButton(phone, "Use one").click()
-  await getButton(phone, "Unlock everything").click()
-  await expect(getVisibleText(phone, "Every lock has ended.")).toBeVisible()
-}
-
 async function lockAndOpenEmergency(phone: Locator) {
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
   await getButton(phone, "Emergency").click()
-}
-
-async function submitRefillCode(phone: Locator, code: string) {
-  await phone.getByRole("textbox", { name: "Refill code" }).fill(code)
-  await getButton(phone, "Refill").click()
 }
 
 test("check 9: an emergency unlock ends every lock and leaves 5", async ({
@@ -41,7 +32,7 @@ test("check 9: an emergency unlock ends every lock and leaves 5", async ({
 }) => {
   const dinner = buildProfile({ name: "Dinner", blockedPackages: [PACKAGES.mail] })
   await openHome({ profiles: [buildProfile(), dinner] })
-  await lockProfile(phone, "Dinner")
+  await lockByPress(phone, "Dinner")
   await lockAndOpenEmergency(phone)
   await expectRemainingCount(phone, 6)
 
@@ -57,11 +48,7 @@ test("check 9: an emergency unlock ends every lock and leaves 5", async ({
 
 test("check 9: at 0, a code from support refills once", async ({ openHome, phone }) => {
   await openHome({ profiles: [buildProfile()] })
-  for (let index = 0; index < 6; index += 1) {
-    await lockAndOpenEmergency(phone)
-    await spendUnlock(phone)
-    await getButton(phone, "Back").click()
-  }
+  await spendAllEmergencyUnlocks(phone, "Focus")
   await lockAndOpenEmergency(phone)
   await expectRemainingCount(phone, 0)
   await expect(getButton(phone, "Use one")).toBeDisabled()

@@ -1,8 +1,10 @@
 import type { Locator } from "@playwright/test"
 
-import { advanceMinutes, expectBlockScreen, getButton, getVisibleText, lockProfile } from "./steps"
+import { advanceMinutes, expectBlockScreen, getVisibleText } from "./steps"
+import { getButton, lockByPress } from "../locks/lockActions"
 import { expect, test } from "../support/fixtures"
 import { holdPointer } from "../support/gestures"
+import { openKeySetup, toggleApps } from "../support/profileEditor"
 import {
   buildCodeKey,
   buildKeyProfile,
@@ -16,9 +18,7 @@ import {
 async function draftProfile(phone: Locator) {
   await getButton(phone, "Create profile").click()
   await phone.getByRole("textbox", { name: "Name" }).fill("Focus")
-  await getButton(phone, /Choose apps/).click()
-  await phone.getByRole("checkbox", { name: "Clips" }).click()
-  await getButton(phone, "Done · 1 app").click()
+  await toggleApps(phone, ["Clips"])
 }
 
 test("check 3: a long-press lock covers its app and shows the elapsed time", async ({
@@ -29,7 +29,7 @@ test("check 3: a long-press lock covers its app and shows the elapsed time", asy
   await openHome()
   await draftProfile(phone)
   await getButton(phone, "Save").click()
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
   await advanceMinutes(simulator, 12)
 
   expect(await simulator.launchApp(PACKAGES.clips)).toBe("blocked")
@@ -47,7 +47,7 @@ test("check 4: a 1 s hold keeps the lock and a 2 s hold ends it", async ({
   simulator,
 }) => {
   await openHome({ profiles: [buildProfile()] })
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
   await simulator.launchApp(PACKAGES.clips)
   await expectBlockScreen(phone, "Clips")
   await getButton(phone, "Unlock").click()
@@ -91,8 +91,7 @@ test("check 6: a written tag locks and unlocks with the process killed", async (
   const tag = { uid: "08000001", hasRandomUid: true }
   await openHome()
   await draftProfile(phone)
-  await phone.getByRole("radio", { name: "NFC tag" }).click()
-  await getButton(phone, /Choose a tag/).click()
+  await openKeySetup(phone, "NFC tag")
   await getButton(phone, /Write new tag/).click()
   await simulator.tapTag(tag)
   await getButton(phone, "Use this tag").click()
@@ -119,7 +118,7 @@ test("check 8: a lock outlives a reboot and counts the downtime", async ({
   simulator,
 }) => {
   await openHome({ profiles: [buildProfile()] })
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
   await advanceMinutes(simulator, 10)
 
   await simulator.rebootPhone(2 * HOUR_MS)

@@ -1,5 +1,6 @@
-import { expectBlockScreen, getButton, getVisibleText, lockProfile } from "./steps"
+import { expectBlockScreen, getVisibleText } from "./steps"
 import type { Simulator } from "../../../dev/simulator/simulatorApi"
+import { getButton, lockByPress } from "../locks/lockActions"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, PACKAGES } from "../support/records"
 
@@ -11,7 +12,7 @@ async function findWarning(simulator: Simulator) {
 
 test.beforeEach(async ({ openHome, phone }) => {
   await openHome({ profiles: [buildProfile()] })
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
 })
 
 for (const permission of ["usageAccess", "overlay"] as const) {

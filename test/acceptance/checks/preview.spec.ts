@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test"
 import { toBuffer } from "qrcode"
 
-import { advanceMinutes, expectBlockScreen, getButton, getVisibleText, lockProfile } from "./steps"
+import { advanceMinutes, expectBlockScreen, getVisibleText } from "./steps"
+import { getButton, lockByPress } from "../locks/lockActions"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, KITCHEN_CODE, PACKAGES } from "../support/records"
 
@@ -11,7 +12,7 @@ function getPanelButton(page: Page, name: string | RegExp) {
 
 test("a lock survives a page reload", async ({ openHome, page, phone, simulator }) => {
   await openHome({ profiles: [buildProfile()] })
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
   const expectedSessions = await simulator.getSessions()
 
   await page.reload()
@@ -26,7 +27,7 @@ test("a timer shows the new time as soon as advanceTime resolves", async ({
   simulator,
 }) => {
   await openHome({ profiles: [buildProfile()] })
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
 
   await advanceMinutes(simulator, 84)
 
@@ -39,7 +40,7 @@ test("a boundary starts the process without opening the app", async ({
   simulator,
 }) => {
   await openHome({ profiles: [buildProfile({ autoEndMinutes: 5 })] })
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
   await simulator.killProcess()
 
   await advanceMinutes(simulator, 4)

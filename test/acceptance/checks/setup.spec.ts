@@ -1,4 +1,5 @@
-import { getButton, getVisibleText } from "./steps"
+import { getVisibleText } from "./steps"
+import { getButton } from "../locks/lockActions"
 import { expect, test } from "../support/fixtures"
 import { PACKAGES } from "../support/records"
 

@@ -1,7 +1,8 @@
 import type { Locator } from "@playwright/test"
 
-import { advanceMinutes, getButton, lockProfile } from "./steps"
+import { advanceMinutes } from "./steps"
 import type { Simulator } from "../../../dev/simulator/simulatorApi"
+import { getButton, lockByPress } from "../locks/lockActions"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, DAY_MS, PACKAGES } from "../support/records"
 
@@ -27,7 +28,7 @@ test("check 11: a lock is reported while statistics are on", async ({
 }) => {
   await openHome({ profiles: [PROFILE] })
 
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
 
   await expect.poll(() => getSentEventNames(simulator)).toContain("lock_started")
 })
@@ -41,7 +42,7 @@ test("check 11: nothing is sent or queued while statistics are off", async ({
   await toggleStatistics(phone, false)
   const expectedRequests = await simulator.getStatsRequests()
 
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
   await simulator.rebootPhone(0)
   await advanceMinutes(simulator, 5)
   await simulator.launchApp(PACKAGES.blockerTags)
@@ -58,7 +59,7 @@ test("check 11: turning statistics off drops a batch that awaits a retry", async
 }) => {
   await openHome({ profiles: [PROFILE] })
   await simulator.injectFault("endpoint")
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
   await expect.poll(() => getSentEventNames(simulator)).toContain("lock_started")
   await toggleStatistics(phone, false)
   const expectedRequests = await simulator.getStatsRequests()

@@ -1,15 +1,10 @@
 import type { Locator } from "@playwright/test"
 
-import {
-  advanceMinutes,
-  expectBlockScreen,
-  getButton,
-  getVisibleText,
-  lockProfile,
-  PROCESS_STATES,
-} from "./steps"
+import { advanceMinutes, expectBlockScreen, getVisibleText, PROCESS_STATES } from "./steps"
 import type { Simulator } from "../../../dev/simulator/simulatorApi"
+import { getButton, lockByPress } from "../locks/lockActions"
 import { expect, START_TIME, test } from "../support/fixtures"
+import { openEditor, pickTime } from "../support/profileEditor"
 import {
   buildProfile,
   buildSchedule,
@@ -33,7 +28,7 @@ const SCHEDULED_SESSION = {
 
 /** Sets Monday 09:00 to 12:00 on the profile "Focus" in the editor. */
 async function saveMondaySchedule(phone: Locator) {
-  await getButton(phone, /^Edit Focus/).click()
+  await openEditor(phone)
   await getButton(phone, "Add schedule").click()
   const sheet = phone.getByRole("dialog")
   for (const day of [
@@ -47,14 +42,8 @@ async function saveMondaySchedule(phone: Locator) {
   ]) {
     await sheet.getByRole("checkbox", { name: day }).setChecked(day === "Monday")
   }
-  for (const [button, time] of [
-    [/^Starts/, "09:00"],
-    [/^Ends/, "12:00"],
-  ] as const) {
-    await getButton(phone, button).click()
-    await phone.getByLabel("Select time").fill(time)
-    await getButton(phone, "OK").click()
-  }
+  await pickTime(phone, "Starts", "09:00")
+  await pickTime(phone, "Ends", "12:00")
   await getButton(sheet, "Done").click()
   await getButton(phone, "Save").click()
   await expect(getVisibleText(phone, "Today 09:00")).toBeVisible()
@@ -72,7 +61,7 @@ for (const { description, enter } of PROCESS_STATES) {
     simulator,
   }) => {
     await openHome({ profiles: [TIMED_PROFILE] })
-    await lockProfile(phone, "Focus")
+    await lockByPress(phone, "Focus")
     await simulator.advanceTime(5 * MINUTE_MS - 1)
     expect(await simulator.launchApp(PACKAGES.clips)).toBe("blocked")
     await enter(simulator)
@@ -92,7 +81,7 @@ for (const { description, enter } of PROCESS_STATES) {
     await openHome({ profiles: [buildProfile({ autoEndMinutes: 30 })] })
     // Locks on Monday, Wednesday and Friday, then History on Sunday.
     for (let index = 0; index < 3; index += 1) {
-      await lockProfile(phone, "Focus")
+      await lockByPress(phone, "Focus")
       await enter(simulator)
       await simulator.advanceTime(2 * DAY_MS)
       await simulator.launchApp(PACKAGES.blockerTags)
@@ -138,7 +127,7 @@ test("check 7: a lock that expires while the phone is off ends at its end time",
   simulator,
 }) => {
   await openHome({ profiles: [TIMED_PROFILE] })
-  await lockProfile(phone, "Focus")
+  await lockByPress(phone, "Focus")
 
   await simulator.rebootPhone(HOUR_MS)
 
