@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import type { StyleProp, ViewStyle } from "react-native"
 
 import { useNfcState } from "@/hooks"
 import type { KeyType } from "core/keys/unlockKey"
@@ -15,10 +16,15 @@ interface ScannerActionsProps {
   /** The type of key that the screen reads. */
   keyType: KeyType
   intent: ScanIntent
+  buttonStyle?: StyleProp<ViewStyle>
 }
 
 /** Many phones disable NFC while the camera is open, so the user switches between the two. */
-export function ScannerActions({ keyType, intent }: ScannerActionsProps): ReactElement {
+export function ScannerActions({
+  keyType,
+  intent,
+  buttonStyle,
+}: ScannerActionsProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isNfcAbsent = useNfcState() === "absent"
@@ -33,6 +39,7 @@ export function ScannerActions({ keyType, intent }: ScannerActionsProps): ReactE
           label={t(otherKeyType === "nfc" ? "scanner.switchToTag" : "scanner.switchToCode")}
           icon={METHOD_ICONS[otherKeyType]}
           variant="outline"
+          style={buttonStyle}
           onPress={() =>
             navigation.dispatch(StackActions.replace(SCANNER_ROUTES[otherKeyType], { intent }))
           }
@@ -41,7 +48,8 @@ export function ScannerActions({ keyType, intent }: ScannerActionsProps): ReactE
       {isKeyNeeded && intent.type !== "lock" && (
         <Button
           label={t(`scanner.lostKey.${keyType}`)}
-          variant={canSwitch ? "text" : "outline"}
+          variant="outline"
+          style={buttonStyle}
           onPress={() => navigation.navigate("Emergency")}
         />
       )}

@@ -6,7 +6,7 @@ export const block = {
   lockOnUntil: "{{name}} is on until {{time}}",
   twoLocks: "It stays blocked until both locks end",
   severalLocks: "It stays blocked until all {{lockCount}} locks end",
-  strictMode: "Strict mode covers system settings too",
+  strictMode: "Strict mode covers Settings too",
   until: "Until {{time}}",
   noEndTime: "No end time",
   timeLocked: "time locked",

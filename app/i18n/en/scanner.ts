@@ -1,7 +1,7 @@
 export const scanner = {
   codeTitles: { toggle: "Scan a code", lock: "Lock {{name}}", unlock: "Unlock {{name}}" },
   codeHints: {
-    toggle: "Scan one of your codes to lock or unlock.",
+    toggle: "Scan a code to lock or unlock.",
     lock: "Scan “{{keyLabel}}” to lock.",
     unlock: "Scan “{{keyLabel}}” to unlock.",
   },

@@ -19,7 +19,7 @@ export function BlockedAppIcon({ app }: { app: BlockedApp }): ReactElement {
   function renderIcon(size: number): ReactElement {
     const iconSize = Math.max(MIN_ICON_SIZE, Math.round(size / 4))
     return (
-      <Rings size={size} innerSize={iconSize * 1.7}>
+      <Rings size={size} innerSize={iconSize * 1.7} ringCount={size < 4 * MIN_ICON_SIZE ? 2 : 4}>
         <View>
           <View style={isBlocked && !app.isSystemSettings && styles.dimmed}>
             {app.isSystemSettings ? (

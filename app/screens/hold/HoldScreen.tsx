@@ -49,7 +49,7 @@ export function HoldScreen({ route }: ScreenProps<"Hold">): ReactElement {
             {t(`hold.${hold.phase}.description`)}
           </Text>
         </View>
-        <FittedSquare minSize={160} maxSize={330}>
+        <FittedSquare minSize={120} maxSize={330}>
           {(size) => <HoldRing size={size} hold={hold} />}
         </FittedSquare>
       </Screen>
@@ -58,7 +58,7 @@ export function HoldScreen({ route }: ScreenProps<"Hold">): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: "center", gap: spacing.xl, padding: spacing.lg, paddingBottom: "14%" },
+  content: { justifyContent: "center", gap: spacing.xl, padding: spacing.lg, paddingBottom: 48 },
   // Room for a second line, so that the ring stays under the finger when the text changes.
   text: { minHeight: 90, gap: spacing.sm },
 })

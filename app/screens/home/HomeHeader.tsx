@@ -4,8 +4,10 @@ import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix"
 import { LifebuoyIcon } from "phosphor-react-native/src/icons/Lifebuoy"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
 
-import { Header, IconButton, LogoMark } from "@/components"
+import { IconButton, LogoMark, Text } from "@/components"
+import { sizes, spacing } from "@/theme"
 
 const DESTINATIONS = [
   { route: "History", icon: ChartBarIcon, labelKey: "home.history" },
@@ -17,10 +19,16 @@ export function HomeHeader(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
-    <Header
-      title={t("common.appName")}
-      leading={<LogoMark />}
-      actions={DESTINATIONS.map(({ route, icon, labelKey }) => (
+    <View style={styles.header}>
+      <View style={styles.brand}>
+        <View style={styles.logo}>
+          <LogoMark />
+        </View>
+        <Text role="heading" variant="header" maxFontSizeMultiplier={1.2}>
+          {t("common.appName")}
+        </Text>
+      </View>
+      {DESTINATIONS.map(({ route, icon, labelKey }) => (
         <IconButton
           key={route}
           icon={icon}
@@ -28,6 +36,26 @@ export function HomeHeader(): ReactElement {
           onPress={() => navigation.navigate(route)}
         />
       ))}
-    />
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  // A name that does not fit wraps out of sight and leaves the logo, instead of being truncated.
+  brand: {
+    flex: 1,
+    height: sizes.header,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 10,
+    overflow: "hidden",
+  },
+  logo: { height: sizes.header, justifyContent: "center" },
+})

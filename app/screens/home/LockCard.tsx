@@ -54,23 +54,19 @@ function LockCardContent({ lock }: { lock: ActiveLock }): ReactElement {
         onPress={() => navigation.navigate("ProfileEditor", { profileId: profile.id })}
         style={styles.heading}
       >
-        <View style={styles.line}>
+        <View style={styles.status}>
           <Icon
             icon={suspension ? CoffeeIcon : LockKeyIcon}
             size={16}
             color="primary"
             weight="fill"
           />
-          <Text variant="secondary" weight="medium" color="primary" style={styles.lineText}>
+          <Text variant="secondary" weight="medium" color="primary" style={styles.statusText}>
             {statusLabel}
           </Text>
+          <Icon icon={CaretRightIcon} size={12} color="primary" weight="bold" />
         </View>
-        <View style={styles.line}>
-          <Text variant="header" style={styles.lineText}>
-            {profile.name}
-          </Text>
-          <Icon icon={CaretRightIcon} size={16} color="textSecondary" weight="bold" />
-        </View>
+        <Text variant="header">{profile.name}</Text>
       </Touchable>
       {suspension ? (
         <SuspensionTimes session={session} suspension={suspension} />
@@ -108,9 +104,9 @@ const useStyles = createStyleHook((colors) => ({
     top: RINGS_INSET - RINGS_SIZE / 2,
     right: RINGS_INSET - RINGS_SIZE / 2,
   },
-  heading: { minHeight: sizes.touchTarget, gap: 6, paddingRight: RINGS_INSET + spacing.sm },
-  line: { flexDirection: "row", alignItems: "center", gap: 6 },
-  lineText: { flexShrink: 1 },
+  heading: { minHeight: sizes.touchTarget, gap: 6, paddingRight: RINGS_INSET + spacing.xs },
+  status: { flexDirection: "row", alignItems: "center", gap: 6 },
+  statusText: { flexShrink: 1 },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import { AppIconStack, IconTile, METHOD_ICONS, Row } from "@/components"
+import { AppIconStack, Row } from "@/components"
 import { useAppSummary } from "@/components/locks/useAppSummary"
 import { getListedPackages, isLockable, type Profile } from "core/profiles/profile"
 
@@ -20,7 +20,6 @@ export function ProfileChoice({ profile, isLocked, onPress }: ProfileChoiceProps
     <Row
       title={profile.name}
       subtitle={isLocked ? t("scanner.chooser.alreadyLocked") : idleSubtitle}
-      leading={<IconTile icon={METHOD_ICONS[profile.method]} />}
       trailing={<AppIconStack packageNames={getListedPackages(profile)} maxIconCount={3} />}
       isDisabled={isLocked || !isLockable(profile)}
       onPress={onPress}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
 
 import { Button, NfcPrompt, Sheet } from "@/components"
 import { ScannerActions } from "@/components/locks/ScannerActions"
@@ -7,6 +8,7 @@ import { ToggleResult } from "@/components/locks/ToggleResult"
 import { useScannerScreen } from "@/components/locks/useScannerScreen"
 import { useTagListener } from "@/hooks"
 import type { ScreenProps } from "@/navigators/routes"
+import { spacing } from "@/theme"
 
 export function TagSheetScreen({ navigation, route }: ScreenProps<"TagSheet">): ReactElement {
   const { intent } = route.params
@@ -20,14 +22,17 @@ export function TagSheetScreen({ navigation, route }: ScreenProps<"TagSheet">): 
   })
 
   const footer = (
-    <>
-      {!confirmation && <ScannerActions keyType="nfc" intent={intent} />}
+    <View style={styles.buttons}>
+      {!confirmation && (
+        <ScannerActions keyType="nfc" intent={intent} buttonStyle={styles.button} />
+      )}
       <Button
         label={t(confirmation ? "common.done" : "common.cancel")}
         variant="tinted"
         onPress={navigation.goBack}
+        style={styles.button}
       />
-    </>
+    </View>
   )
   return (
     <Sheet onClose={navigation.goBack} footer={footer}>
@@ -43,3 +48,9 @@ export function TagSheetScreen({ navigation, route }: ScreenProps<"TagSheet">): 
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  // Buttons share a line where they fit, which leaves a small screen room for an error.
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  button: { flexGrow: 1, maxWidth: "100%" },
+})
