@@ -100,15 +100,18 @@ function removeFutureDates(
   rewindMs: number
 ): LockState {
   const latestValidTime = Math.max(now, jump.from)
+  // A record dated after the wrong clock's last reading was not dated by that clock.
+  const isMisdated = (instant: number): boolean =>
+    instant > latestValidTime && instant <= now + rewindMs
   const sessions = state.sessions.flatMap((session) => {
-    if (session.endedAt === null || session.endedAt <= latestValidTime) return [session]
+    if (session.endedAt === null || !isMisdated(session.endedAt)) return [session]
     if (session.startedAt <= latestValidTime) return [truncateSession(session, latestValidTime)]
     if (session.scheduleId !== null && session.startedAt <= jump.to) return []
     const shiftMs = Math.min(rewindMs, session.startedAt - jump.from)
     return [truncateSession(shiftSession(session, -shiftMs), latestValidTime)]
   })
   const blockedLaunches = state.blockedLaunches.map((launch) =>
-    launch.occurredAt > latestValidTime ? { ...launch, occurredAt: now } : launch
+    isMisdated(launch.occurredAt) ? { ...launch, occurredAt: now } : launch
   )
   return { ...state, sessions, blockedLaunches }
 }

@@ -85,6 +85,15 @@ describe("clock set back", () => {
     expect(getSessions(harness)).toEqual(expectedSessions)
   })
 
+  it("keeps history when the wrong date is adjusted forward and back", async () => {
+    const harness = await setUpHistory()
+    const [expectedSession] = getSessions(harness)
+    await setClock(harness, LAST_YEAR)
+    await setClock(harness, "2026-01-05T14:00Z")
+    await setClock(harness, LAST_YEAR)
+    expect(getSessions(harness)).toContainEqual(expectedSession)
+  })
+
   it("keeps a lock through a boot with a reset clock and its correction", async () => {
     const harness = await setUpLockedCore({ autoEndMinutes: 120 })
     const expectedSessions = getSessions(harness)
