@@ -18,6 +18,8 @@ interface RowProps {
   color?: ColorName
   /** An IconTile or an AppIcon, instead of `icon`. */
   leading?: ReactNode
+  /** A StatusPill. Unlike `trailing`, it moves below the text when the row is too narrow. */
+  status?: ReactNode
   trailing?: ReactNode
   /** Shown below the subtitle. */
   children?: ReactNode
@@ -39,6 +41,7 @@ export function Row({
   icon,
   color,
   leading,
+  status,
   trailing,
   children,
   onPress,
@@ -52,23 +55,26 @@ export function Row({
   const content = (
     <>
       {icon ? <Icon icon={icon} size={22} color={color} /> : leading}
-      <View style={styles.textColumn}>
-        <View style={styles.titleLine}>
-          <Text weight="medium" color={color} style={styles.text}>
-            {title}
-          </Text>
-          {value !== undefined && (
-            <Text color="textSecondary" style={styles.text}>
-              {value}
+      <View style={styles.body}>
+        <View style={status ? styles.wrappingTextColumn : styles.textColumn}>
+          <View style={styles.titleLine}>
+            <Text weight="medium" color={color} style={styles.text}>
+              {title}
+            </Text>
+            {value !== undefined && (
+              <Text color="textSecondary" style={styles.text}>
+                {value}
+              </Text>
+            )}
+          </View>
+          {subtitle !== undefined && (
+            <Text variant="secondary" color="textSecondary">
+              {subtitle}
             </Text>
           )}
+          {children}
         </View>
-        {subtitle !== undefined && (
-          <Text variant="secondary" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-        {children}
+        {status}
       </View>
       {trailing}
       {hasCaret && !isDisabled && <Icon icon={CaretRightIcon} size={18} color="textSecondary" />}
@@ -110,7 +116,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   disabled: { opacity: 0.6 },
-  textColumn: { flex: 1, paddingVertical: spacing.md },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  textColumn: { flex: 1 },
+  wrappingTextColumn: { flexGrow: 1, flexShrink: 1 },
   titleLine: {
     flexDirection: "row",
     flexWrap: "wrap",

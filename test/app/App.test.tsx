@@ -23,6 +23,9 @@ async function renderApp(status) {
   return { hideSplashScreen }
 }
 
+// The loading screen's animation never ends.
+jest.useFakeTimers({ doNotFake: ["queueMicrotask", "setImmediate"] })
+
 it("keeps the splash screen while storage is opening", async () => {
   const { hideSplashScreen } = await renderApp({ type: "loading" })
 

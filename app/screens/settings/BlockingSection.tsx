@@ -39,14 +39,14 @@ export function BlockingSection(): ReactElement {
               ? t(`setup.detection.modes.${mode}`)
               : t("settings.permissionMissing")
           }
-          trailing={<ReadinessPill isReady={canEnforce} />}
+          status={<ReadinessPill isReady={canEnforce} />}
           onPress={() => navigation.navigate("Setup")}
         />
         <Row
           icon={BatteryChargingIcon}
           title={t("reliability.title")}
           subtitle={t("settings.reliabilityDescription")}
-          trailing={<ReadinessPill isReady={isBackgroundReliable(status)} />}
+          status={<ReadinessPill isReady={isBackgroundReliable(status)} />}
           onPress={() => navigation.navigate("Reliability")}
         />
         <Row
