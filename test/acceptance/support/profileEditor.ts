@@ -2,6 +2,9 @@ import type { Locator } from "@playwright/test"
 
 import { expect } from "./fixtures"
 
+// The preview's capture inlines every font, which takes many seconds on a busy machine.
+export const CAPTURE_TIMEOUT_MS = 45_000
+
 /** A string `name` must match exactly. */
 export async function pressButton(phone: Locator, name: string | RegExp): Promise<void> {
   await phone.getByRole("button", { name, exact: true }).click()
@@ -43,4 +46,14 @@ export async function pickTime(
 export async function saveProfile(phone: Locator): Promise<void> {
   await pressButton(phone, "Save")
   await expect(phone.getByRole("button", { name: "History" })).toBeVisible()
+}
+
+/** Presses Save image or Share, and waits for `expectedMessage`. */
+export async function exportImage(
+  phone: Locator,
+  action: "Save image" | "Share",
+  expectedMessage: string
+): Promise<void> {
+  await pressButton(phone, action)
+  await expect(phone.getByText(expectedMessage)).toBeVisible({ timeout: CAPTURE_TIMEOUT_MS })
 }
