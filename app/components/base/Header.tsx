@@ -12,8 +12,8 @@ import { Text } from "./Text"
 
 interface HeaderProps {
   title: string
-  /** "back" and "close" are buttons that leave the screen. An element, such as the logo, is not. */
-  leading?: "back" | "close" | ReactElement
+  /** The button that leaves the screen. */
+  leading?: "back" | "close"
   /** IconButtons. */
   actions?: ReactNode
 }
@@ -24,15 +24,11 @@ export function Header({ title, leading = "back", actions }: HeaderProps): React
 
   return (
     <View style={styles.header}>
-      {typeof leading === "string" ? (
-        <IconButton
-          icon={leading === "back" ? ArrowLeftIcon : XIcon}
-          label={leading === "back" ? t("common.back") : t("common.close")}
-          onPress={navigation.goBack}
-        />
-      ) : (
-        <View style={styles.leadingElement}>{leading}</View>
-      )}
+      <IconButton
+        icon={leading === "back" ? ArrowLeftIcon : XIcon}
+        label={leading === "back" ? t("common.back") : t("common.close")}
+        onPress={navigation.goBack}
+      />
       <Text role="heading" variant="header" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
@@ -48,6 +44,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.xs,
   },
-  leadingElement: { marginLeft: spacing.md, marginRight: 6 },
   title: { flex: 1, marginLeft: spacing.xs },
 })
