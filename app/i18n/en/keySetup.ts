@@ -30,7 +30,7 @@ export const keySetup = {
     },
     existing: {
       title: "Use existing tag",
-      subtitle: "Leaves a card or tag as it is",
+      subtitle: "Nothing is written to it",
       waiting: "Tap the tag to use",
     },
     writingTitle: "Writing…",

@@ -50,7 +50,13 @@ export function DaySelector({ selectedDays, onChange }: DaySelectorProps): React
   return (
     <View role="group" aria-label={t("profileEditor.schedule.days")} style={styles.week}>
       {dayGroups.map((days) => (
-        <View key={days[0]} style={[styles.group, { flexGrow: days.length }]}>
+        <View
+          key={days[0]}
+          style={[
+            styles.group,
+            { flexGrow: days.length, flexBasis: days.length * sizes.touchTarget },
+          ]}
+        >
           {days.map(renderDay)}
         </View>
       ))}
