@@ -76,8 +76,22 @@
             <action android:name="android.intent.action.SENDTO" />
             <data android:scheme="smsto" />
         </intent>
+
+        <!-- Accessibility mode recognizes an Activity only in a package that it can query. -->
+        <package android:name="com.android.phone" />
+        <package android:name="com.android.incallui" />
+        <package android:name="com.android.server.telecom" />
+        <package android:name="com.android.emergency" />
+        <package android:name="com.android.cellbroadcastreceiver" />
+        <package android:name="com.android.cellbroadcastreceiver.module" />
+        <package android:name="com.google.android.cellbroadcastreceiver" />
+        <package android:name="com.google.android.apps.safetyhub" />
+        <package android:name="com.samsung.android.emergency" />
+        <package android:name="com.samsung.android.incallui" />
+        <package android:name="com.sec.android.app.safetyassurance" />
     </queries>
 
+    <!-- The app is in English only, so a right-to-left locale must not mirror its layout. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -86,9 +100,10 @@
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:requestLegacyExternalStorage="true"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:allowBackup,android:supportsRtl">
 
         <activity
             android:name=".MainActivity"
