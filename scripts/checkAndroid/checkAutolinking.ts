@@ -42,7 +42,7 @@ export function checkAutolinking(): string[] {
   return defects
 }
 
-function listNativeDependencies(): string[] {
+export function listNativeDependencies(): string[] {
   const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"))
   return Object.keys(dependencies).filter(
     (name) => existsSync(`node_modules/${name}/android/src`) && !UNLINKED_PACKAGES.includes(name)

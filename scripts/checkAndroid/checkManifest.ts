@@ -25,6 +25,8 @@ const RECEIVER_ACTIONS = [
   "android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED",
 ]
 
+const NFC_SENDER_PERMISSION = "android.permission.DISPATCH_NFC_MESSAGE"
+
 const BACKUP_DOMAINS = ["root", "file", "database", "sharedpref", "external"]
 
 /** Matches an element with these `android:` attributes, inside an `ancestor` element if given. */
@@ -57,6 +59,7 @@ const REQUIRED_ELEMENTS: Selector[] = [
     attributes: { name },
   })),
   { tagName: "application", attributes: { allowBackup: "false" } },
+  { tagName: "application", attributes: { supportsRtl: "false" } },
   { tagName: "application", attributes: { requestLegacyExternalStorage: "true" } },
   { tagName: "service", attributes: { foregroundServiceType: "specialUse", exported: "false" } },
   {
@@ -138,6 +141,10 @@ function findComponentDefects(manifestElements: Element[]): string[] {
     const receivesTags = actions.some((action) => action?.startsWith("android.nfc.action."))
     if (receivesTags && actions.includes("android.intent.action.MAIN")) {
       defects.push(`${name} must not be both the launcher Activity and the tag Activity`)
+    }
+    // Without the permission, any app can send a tag intent and end a lock.
+    if (receivesTags && component.getAttribute("android:permission") !== NFC_SENDER_PERMISSION) {
+      defects.push(`${name} receives tags, so it must require ${NFC_SENDER_PERMISSION}`)
     }
     return defects
   })

@@ -33,6 +33,7 @@ function listSharedNames(project: AndroidProject): SharedNames[] {
     "core/ports/permissions.ts",
     /interface PermissionStatus {([^}]+)}/g
   )
+  const [telephonyPackageSet = ""] = findInKotlin(/val TELEPHONY_PACKAGES = setOf\(([^)]+)\)/g)
 
   return [
     {
@@ -91,6 +92,16 @@ function listSharedNames(project: AndroidProject): SharedNames[] {
       description: "URI scheme that the manifest must match",
       usedNames: [KEY_TEXT_PREFIX.replace(":", "")],
       providedNames: findCaptures(xmlText, /android:scheme="(.+?)"/g),
+    },
+    {
+      description: "Telephony package that the manifest must make visible",
+      usedNames: findCaptures(telephonyPackageSet, /"(.+?)"/g),
+      providedNames: findCaptures(xmlText, /<package\s+android:name="(.+?)"/g),
+    },
+    {
+      description: "Color resource that must equal a theme color",
+      usedNames: findCaptures(xmlText, /<color name="\w+">(.+?)</g),
+      providedNames: findInFile("app/theme/palettes.ts", /"(#\w+)"/g),
     },
     {
       description: "Activity alias that Kotlin enables",

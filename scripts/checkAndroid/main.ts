@@ -7,6 +7,7 @@ import { checkClassReferences } from "./checkClassReferences"
 import { checkCodegen } from "./checkCodegen"
 import { checkKotlinDiagnostics } from "./checkKotlinDiagnostics"
 import { checkKotlinStyle } from "./checkKotlinStyle"
+import { checkLibraries } from "./checkLibraries"
 import { checkManifest } from "./checkManifest"
 import { checkResourceReferences } from "./checkResourceReferences"
 import { checkSharedNames } from "./checkSharedNames"
@@ -21,6 +22,7 @@ const CHECKS: Record<string, Check> = {
   "shared-names": checkSharedNames,
   codegen: checkCodegen,
   autolinking: checkAutolinking,
+  libraries: checkLibraries,
   ktlint: checkKotlinStyle,
   kotlinc: checkKotlinDiagnostics,
   bundle: checkBundle,

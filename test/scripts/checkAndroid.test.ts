@@ -4,6 +4,7 @@ import { findBundleDefects } from "../../scripts/checkAndroid/checkBundle"
 import { checkClassReferences } from "../../scripts/checkAndroid/checkClassReferences"
 import { findOverrideDefects } from "../../scripts/checkAndroid/checkCodegen"
 import { findCompilerDefects } from "../../scripts/checkAndroid/checkKotlinDiagnostics"
+import { findLibraryDefects } from "../../scripts/checkAndroid/checkLibraries"
 import { checkManifest } from "../../scripts/checkAndroid/checkManifest"
 import { checkResourceReferences } from "../../scripts/checkAndroid/checkResourceReferences"
 import { checkSharedNames } from "../../scripts/checkAndroid/checkSharedNames"
@@ -37,6 +38,8 @@ describe("the manifest check", () => {
     ['RetrieveWindowContent="false"', 'RetrieveWindowContent="true"', "canRetrieveWindowContent"],
     ['android:exported="true"', "", "has an intent filter but no android:exported"],
     ["android.intent.category.DEFAULT", "android.intent.category.BROWSABLE", "BROWSABLE"],
+    ["permission.DISPATCH_NFC_MESSAGE", "permission.NFC", "receives tags, so it must require"],
+    ['supportsRtl="false"', 'supportsRtl="true"', "supportsRtl"],
     ['domain="database"', 'domain="file"', 'must exclude the domain "database"'],
   ])("fails when %s becomes %s", (search, replacement, expectedText) => {
     expectDefect(checkManifest(seedDefect(search, replacement)), expectedText)
@@ -86,6 +89,8 @@ describe("the shared name check", () => {
     ['"batteryExemption" to', '"battery" to', "PermissionStatus field"],
     ['"zl-key:"', '"key:"', "Key prefix"],
     ['scheme="zl-key"', 'scheme="key"', "URI scheme"],
+    ['name="com.android.phone"', 'name="com.android.dialer"', "Telephony package"],
+    [">#0C2A1B<", ">#123456<", "Color resource"],
     ['".tags.UidTagAlias"', '".tags.Alias"', "Activity alias"],
   ])("fails when %s becomes %s", (search, replacement, expectedText) => {
     expectDefect(checkSharedNames(seedDefect(search, replacement)), expectedText)
@@ -96,6 +101,27 @@ describe("the shared name check", () => {
     ["ic_notification.xml", "Notification icon"],
   ])("fails without %s", (fileName, expectedText) => {
     expectDefect(checkSharedNames(removeFile(fileName)), expectedText)
+  })
+})
+
+describe("the library check", () => {
+  function findManifestDefects(permission) {
+    const text = `<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+      <uses-permission android:name="android.permission.${permission}" /></manifest>`
+    return findLibraryDefects(project, [{ path: "AndroidManifest.xml", text }])
+  }
+
+  it("accepts a permission that the app declares", () => {
+    expect(findManifestDefects("CAMERA")).toEqual([])
+  })
+
+  it("reports a permission that the app does not declare", () => {
+    expectDefect(findManifestDefects("RECORD_AUDIO"), "adds android.permission.RECORD_AUDIO")
+  })
+
+  it("reports a repository that Gradle 9 removed", () => {
+    const gradleFile = { path: "build.gradle", text: "repositories {\n  jcenter()\n}" }
+    expectDefect(findLibraryDefects(project, [gradleFile]), "jcenter()")
   })
 })
 
