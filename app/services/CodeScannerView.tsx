@@ -11,6 +11,9 @@ import type { CodeScannerViewProps } from "@/runtime/services"
 /** A new array would recreate the scanner output and reconfigure the camera. */
 const BARCODE_FORMATS: TargetBarcodeFormat[] = ["qr-code"]
 
+/** Single frames fail while the camera stops or restarts. A broken scanner fails every frame. */
+const MAX_CONSECUTIVE_FAILED_FRAME_COUNT = 10
+
 export function CodeScannerView(props: CodeScannerViewProps): ReactElement | null {
   const [device, setDevice] = useState<CameraDevice>()
   const reportUnavailable = useEffectEvent(props.onUnavailable)
@@ -47,20 +50,27 @@ function ScanningCamera({
 }: CodeScannerViewProps & { device: CameraDevice }): ReactElement {
   const cameraRef = useRef<CameraRef>(null)
   const [isRunning, setIsRunning] = useState(false)
+  const failedFrameCountRef = useRef(0)
 
   function handleError(): void {
-    // Releasing the camera fails the frames and requests that are still in progress.
+    // Releasing the camera fails the requests that are still in progress.
     if (isActive) onUnavailable()
+  }
+
+  function handleFrameError(): void {
+    failedFrameCountRef.current += 1
+    if (failedFrameCountRef.current > MAX_CONSECUTIVE_FAILED_FRAME_COUNT) handleError()
   }
 
   const scannerOutput = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned: (barcodes) => {
+      failedFrameCountRef.current = 0
       for (const { rawValue } of barcodes) {
         if (rawValue && isActive) onCodeScanned(rawValue)
       }
     },
-    onError: handleError,
+    onError: handleFrameError,
   })
 
   // The torchMode prop reports to onError when CameraX cancels a request, which it does before the

@@ -62,6 +62,23 @@ it.each([
   expect(callbacks.onUnavailable).toHaveBeenCalledTimes(expectedCount)
 })
 
+it("keeps scanning when failed frames alternate with analysed frames", async () => {
+  await renderScanner([backCamera])
+  for (let index = 0; index < 30; index++) {
+    getScannerOptions().onError(new Error("Image is already closed"))
+    getScannerOptions().onBarcodeScanned([])
+  }
+  expect(callbacks.onUnavailable).not.toHaveBeenCalled()
+})
+
+it("reports a scanner that fails every frame", async () => {
+  await renderScanner([backCamera])
+  for (let index = 0; index < 30; index++) {
+    getScannerOptions().onError(new Error("Failed to load the barcode model"))
+  }
+  expect(callbacks.onUnavailable).toHaveBeenCalled()
+})
+
 it("reports the text of each code and skips a code without text", async () => {
   await renderScanner([backCamera])
   getScannerOptions().onBarcodeScanned([{ rawValue: undefined }, { rawValue: "code" }])
