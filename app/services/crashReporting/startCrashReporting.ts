@@ -25,7 +25,7 @@ export interface CrashReporting {
 
 /** Call once per process. Without `config.sentryDsn`, nothing is stored or sent. */
 export function startCrashReporting({ config, ...ports }: CrashReportingOptions): CrashReporting {
-  if (!config.sentryDsn) return { reportError: () => undefined }
+  if (!config.sentryDsn) return { reportError: logErrorInDevelopment }
 
   Sentry.init({
     dsn: config.sentryDsn,
@@ -54,5 +54,14 @@ export function startCrashReporting({ config, ...ports }: CrashReportingOptions)
     },
   })
 
-  return { reportError: (error) => void Sentry.captureException(error) }
+  return {
+    reportError: (error) => {
+      logErrorInDevelopment(error)
+      Sentry.captureException(error)
+    },
+  }
+}
+
+function logErrorInDevelopment(error: unknown): void {
+  if (__DEV__) console.error(error)
 }

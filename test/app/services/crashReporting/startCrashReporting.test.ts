@@ -162,6 +162,17 @@ it("sends the Kotlin crash of the previous process", async () => {
   expect((await receiveEnvelope()).event).toMatchObject({ platform: "java", level: "fatal" })
 })
 
+it("logs a reported error in a development build without a DSN", () => {
+  const consoleError = jest.spyOn(console, "error").mockImplementationOnce(() => {})
+  const error = createHermesError("failed")
+  const { reportError } = startProcess({ hasDsn: false })
+  global.__DEV__ = true
+
+  reportError(error)
+
+  expect(consoleError.mock.calls).toEqual([[error]])
+})
+
 it("does not initialise the SDK without a DSN", () => {
   startProcess({ hasDsn: false }).reportError(createHermesError("failed"))
   expect(Sentry.getClient()).toBeUndefined()
