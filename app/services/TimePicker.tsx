@@ -26,7 +26,8 @@ export function TimePicker({ initialTime, is24Hour, onConfirm, onCancel }: TimeP
   // Opening again on a later render would reset the time that the user has selected.
   useEffect(() => {
     openDialog()
-    return () => void DateTimePickerAndroid.dismiss("time")
+    // dismiss rejects once the Activity is destroyed, which closes the dialog too.
+    return () => void DateTimePickerAndroid.dismiss("time").catch(() => undefined)
   }, [])
 
   return null
