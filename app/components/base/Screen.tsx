@@ -42,8 +42,13 @@ export function Screen({
 
   return (
     // An edge-to-edge window is not resized for the keyboard. This view must stay outermost,
-    // because it compares its own layout with the keyboard's position on the screen.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // because it compares its own layout with the keyboard's position on the screen. The keyboard
+    // covers the bottom inset, so the offset cancels that padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
       <View style={[styles.fill, insetPadding]}>
         <View style={styles.column}>{header}</View>

@@ -39,7 +39,12 @@ export function Sheet({
   }, [offset])
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    // The keyboard covers the bottom inset, so the offset cancels that padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.scrim}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
