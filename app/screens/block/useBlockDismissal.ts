@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from "react"
 
 import { useNfcState, usePermissionStatus, useServices } from "@/hooks"
 
-import { removeBlockScreens } from "./removeBlockScreens"
+import { removeBlockScreens, removeBlockScreensBelowTop } from "./removeBlockScreens"
 
 /**
  * Back opens the launcher, and the screen is removed when the app leaves the foreground. Removing
@@ -21,16 +21,17 @@ export function useBlockDismissal(): void {
   })
 
   /** A scanner pauses the Activity for the permission dialog or Settings, and the user returns. */
-  function isAwaitingSystemScreen(): boolean {
-    const topRouteName = navigation.getState()?.routes.at(-1)?.name
+  function isAwaitingSystemScreen(topRouteName: string | undefined): boolean {
     if (topRouteName === "Scanner" || topRouteName === "RefillScanner") return !isCameraGranted
     return topRouteName === "TagSheet" && nfcState === "disabled"
   }
 
   const handleLifecycleChange = useEffectEvent(() => {
-    if (!lifecycle.isForeground.getValue() && !isAwaitingSystemScreen()) {
-      removeBlockScreens(navigation)
-    }
+    const topRouteName = navigation.getState()?.routes.at(-1)?.name
+    if (lifecycle.isForeground.getValue() || isAwaitingSystemScreen(topRouteName)) return
+    // The user leaves Emergency to share the install ID or to copy a refill code, and returns.
+    if (topRouteName === "Emergency") removeBlockScreensBelowTop(navigation)
+    else removeBlockScreens(navigation)
   })
 
   useEffect(() => lifecycle.isForeground.subscribe(() => handleLifecycleChange()), [lifecycle])
