@@ -29,7 +29,7 @@ export interface RunnerPorts {
   statsRecorder: StatsRecorder
 }
 
-export type Command<Result> = (state: LockState, context: CommandContext) => CommandOutcome<Result>
+type Command<Result> = (state: LockState, context: CommandContext) => CommandOutcome<Result>
 
 export interface CommandRunner {
   status: ReadonlyStore<CoreStatus>
@@ -92,15 +92,17 @@ export function createCommandRunner(ports: RunnerPorts): CommandRunner {
   async function executeCommand<Result>(command: Command<Result>): Promise<Result> {
     const data = (storedData ??= await loadStoredData())
     const [reconciledState, context] = reconcileState(data.state)
-    let committedState = reconciledState
     try {
       const { state, result } = command(reconciledState, context)
       await commitState(data, state)
-      committedState = state
+      await publishState(state, data.settings)
       return result
-    } finally {
+    } catch (error) {
+      // A failed COMMIT can have taken effect, so the plan follows what storage holds now.
+      const { state } = storedData ?? (await loadStoredData().catch(() => data))
       // Reconciliation can be repeated from storage, so locks end on time even on a full disk.
-      await publishState(committedState, data.settings)
+      await publishState(reconcileState(state)[0], data.settings)
+      throw error
     }
   }
 

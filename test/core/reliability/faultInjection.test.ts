@@ -141,6 +141,18 @@ describe.each(Object.entries(COMMANDS))("%s", (_commandName, runCommand) => {
   })
 })
 
+it("publishes what storage holds when COMMIT fails after taking effect", async () => {
+  const harness = await setUpCore()
+  const { execute } = harness.database
+  harness.database.execute = async (sql, parameters) => {
+    const rows = await execute(sql, parameters)
+    if (sql === "COMMIT") throw new Error("disk I/O error")
+    return rows
+  }
+  await harness.core.startPressLock("work").catch(() => undefined)
+  expect(getEnforcedProfileIds(harness.publishedPlan, harness.clock.getNow())).toEqual(["work"])
+})
+
 describe("failed publication", () => {
   async function setUpFailedPublication() {
     const harness = await setUpCore()
