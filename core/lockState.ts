@@ -36,11 +36,13 @@ export interface Checkpoint {
   clockJump: ClockJump | null
 }
 
+/** The wall clock read `to` when `from` was expected. Later changes move `to`. */
 export interface ClockJump {
   from: number
   to: number
-  /** The length of `sessions` at the jump. Later sessions are dated by the changed clock. */
+  /** The record counts at the jump. Later records are dated by the changed clock. */
   sessionCount: number
-  /** The active sessions that moved back with the clock. */
-  movedSessionIds: string[]
+  blockedLaunchCount: number
+  /** How far each earlier session has moved back with the clock. */
+  rewindMsBySessionId: Record<string, number>
 }

@@ -1,14 +1,14 @@
-import type { LockSession } from "./lockSession"
-import { shiftSession, truncateSuspensions } from "./sessionTransitions"
+import { redateAfterForwardJump, rewindActiveSession, shiftBlockedLaunches } from "./redating"
+import { shiftSession } from "./sessionTransitions"
 import type { Checkpoint, ClockJump, LockState } from "../lockState"
 import type { ClockReading } from "../time/clockReading"
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/durations"
+import { DAY_MS, MINUTE_MS } from "../time/durations"
 
 /** Drift between the two clocks and network time adjustments stay below this. */
 const DRIFT_TOLERANCE_MS = MINUTE_MS
 const CORRECTION_WINDOW_MS = DAY_MS
-/** A clock that is set by hand can land this far before the true time. */
-const CORRECTION_TOLERANCE_MS = HOUR_MS
+/** The date and the time are set separately, so a correction can land this far before its origin. */
+const CORRECTION_TOLERANCE_MS = DAY_MS
 
 /**
  * What the wall clock would read had nobody changed it. Across a reboot, downtime and a change
@@ -27,124 +27,106 @@ export function getExpectedNow(checkpoint: Checkpoint, reading: ClockReading): n
 }
 
 /**
- * Takes a state that is reconciled to the expected time, and accounts for the difference to the
- * wall clock. Time between the returned `reconciledAt` and `now` remains to be caught up.
+ * Takes a state that is reconciled to the expected time. The difference to `now` first undoes as
+ * much of the open jump as it can, and the remainder extends that jump or opens a new one. Time
+ * between the returned `reconciledAt` and `now` remains to be caught up.
  */
-export function applyClockJump(state: LockState, { now }: ClockReading): LockState {
-  const { reconciledAt: expectedNow, clockJump } = state.checkpoint
-  const openJump = clockJump && expectedNow < clockJump.to + CORRECTION_WINDOW_MS ? clockJump : null
-  if (now < expectedNow) return applyBackwardJump(state, openJump, now)
-  if (now > expectedNow) return applyForwardJump(state, openJump, now)
-  return setCheckpoint(state, now, openJump)
+export function applyClockJump(state: LockState, now: number): LockState {
+  const correctedState = undoOpenJump(closeExpiredJump(state), now)
+  return now < correctedState.checkpoint.reconciledAt
+    ? applyBackwardJump(correctedState, now)
+    : applyForwardJump(correctedState, now)
 }
 
-function applyForwardJump(state: LockState, openJump: ClockJump | null, now: number): LockState {
-  const expectedNow = state.checkpoint.reconciledAt
-  if (!openJump || !isBackwardJump(openJump) || !returnsToOrigin(openJump, now)) {
-    return setCheckpoint(state, expectedNow, recordJump(state, openJump, now, []))
+function closeExpiredJump(state: LockState): LockState {
+  const { reconciledAt, clockJump } = state.checkpoint
+  const isExpired = clockJump !== null && reconciledAt >= clockJump.to + CORRECTION_WINDOW_MS
+  return isExpired ? setCheckpoint(state, reconciledAt, null) : state
+}
+
+function undoOpenJump(state: LockState, now: number): LockState {
+  const { reconciledAt, clockJump: jump } = state.checkpoint
+  if (!jump || now < jump.from - CORRECTION_TOLERANCE_MS) return state
+  const changeMs = now - reconciledAt
+  const isOpposite = isBackwardJump(jump) ? changeMs > 0 : changeMs < -DRIFT_TOLERANCE_MS
+  if (!isOpposite) return state
+
+  if (isBackwardJump(jump)) {
+    return undoBackwardJump(state, jump, Math.min(changeMs, jump.from - jump.to))
   }
-
-  const shiftMs = Math.min(now - expectedNow, openJump.from - openJump.to)
-  const sessions = state.sessions.map((session, index) =>
-    index >= openJump.sessionCount || openJump.movedSessionIds.includes(session.id)
-      ? shiftSession(session, shiftMs)
-      : session
-  )
-  const correctedState = setCheckpoint({ ...state, sessions }, expectedNow + shiftMs, null)
-  return applyClockJumpRemainder(correctedState, now)
+  const rewindMs = Math.min(-changeMs, jump.to - jump.from)
+  const redatedState = redateAfterForwardJump(state, jump, rewindMs)
+  return setCheckpoint(redatedState, reconciledAt - rewindMs, { ...jump, to: jump.to - rewindMs })
 }
 
-/** A correction that overshoots by more than drift is a new forward jump. */
-function applyClockJumpRemainder(state: LockState, now: number): LockState {
-  const { reconciledAt } = state.checkpoint
-  if (now - reconciledAt <= DRIFT_TOLERANCE_MS) return state
-  return setCheckpoint(state, reconciledAt, recordJump(state, null, now, []))
-}
-
-function applyBackwardJump(state: LockState, openJump: ClockJump | null, now: number): LockState {
-  const rewindMs = state.checkpoint.reconciledAt - now
-  const movedSessionIds = state.sessions
-    .filter((session) => session.state === "active" && session.startedAt > now)
-    .map((session) => session.id)
-  const sessions = state.sessions.map((session) =>
-    session.state === "active" ? rewindActiveSession(session, now, rewindMs) : session
-  )
-  const rewoundState = { ...state, sessions }
-  if (rewindMs <= DRIFT_TOLERANCE_MS) return setCheckpoint(rewoundState, now, openJump)
-  if (!openJump || isBackwardJump(openJump) || !returnsToOrigin(openJump, now)) {
-    return setCheckpoint(rewoundState, now, recordJump(state, openJump, now, movedSessionIds))
-  }
-
-  const remainingJump = { ...openJump, to: openJump.to - rewindMs }
-  const isStillAhead = remainingJump.to - remainingJump.from > CORRECTION_TOLERANCE_MS
-  const correctedState = removeFutureDates(rewoundState, openJump, now, rewindMs)
-  return setCheckpoint(correctedState, now, isStillAhead ? remainingJump : null)
-}
-
-/** The lock stays on, and no break gets longer or comes back. */
-function rewindActiveSession(session: LockSession, now: number, rewindMs: number): LockSession {
-  if (session.startedAt > now) return shiftSession(session, -rewindMs)
-  if (session.suspensions.every(({ endsAt }) => endsAt <= now)) return session
-  const suspensions = session.suspensions.map(({ startedAt, endsAt }) => ({
-    startedAt: Math.max(session.startedAt, startedAt - rewindMs),
-    endsAt: Math.max(session.startedAt, endsAt - rewindMs),
-  }))
-  return { ...session, suspensions }
-}
-
-/** Drops the sessions that catch-up invented for the skipped time, and redates the real ones. */
-function removeFutureDates(
-  state: LockState,
-  jump: ClockJump,
-  now: number,
-  rewindMs: number
-): LockState {
-  const latestValidTime = Math.max(now, jump.from)
-  // A record dated after the wrong clock's last reading was not dated by that clock.
-  const isMisdated = (instant: number): boolean =>
-    instant > latestValidTime && instant <= now + rewindMs
-  const sessions = state.sessions.flatMap((session) => {
-    if (session.endedAt === null || !isMisdated(session.endedAt)) return [session]
-    if (session.startedAt <= latestValidTime) return [truncateSession(session, latestValidTime)]
-    if (session.scheduleId !== null && session.startedAt <= jump.to) return []
-    const shiftMs = Math.min(rewindMs, session.startedAt - jump.from)
-    return [truncateSession(shiftSession(session, -shiftMs), latestValidTime)]
+function undoBackwardJump(state: LockState, jump: ClockJump, shiftMs: number): LockState {
+  const rewindMsBySessionId = { ...jump.rewindMsBySessionId }
+  const sessions = state.sessions.map((session, index) => {
+    if (index >= jump.sessionCount) return shiftSession(session, shiftMs)
+    const restoredMs = Math.min(shiftMs, rewindMsBySessionId[session.id] ?? 0)
+    if (restoredMs === 0) return session
+    rewindMsBySessionId[session.id] -= restoredMs
+    return shiftSession(session, restoredMs)
   })
-  const blockedLaunches = state.blockedLaunches.map((launch) =>
-    isMisdated(launch.occurredAt) ? { ...launch, occurredAt: now } : launch
+  const blockedLaunches = shiftBlockedLaunches(state, jump, shiftMs)
+  const remainingJump = { ...jump, to: jump.to + shiftMs, rewindMsBySessionId }
+  const reconciledAt = state.checkpoint.reconciledAt + shiftMs
+  return setCheckpoint({ ...state, sessions, blockedLaunches }, reconciledAt, remainingJump)
+}
+
+function applyForwardJump(state: LockState, now: number): LockState {
+  const { reconciledAt, clockJump } = state.checkpoint
+  const changeMs = now - reconciledAt
+  if (changeMs <= DRIFT_TOLERANCE_MS) return state
+
+  const jump = clockJump ?? createEmptyJump(state)
+  const to = isBackwardJump(jump) ? jump.to + changeMs : now
+  return setCheckpoint(state, reconciledAt, { ...jump, to })
+}
+
+/** Sessions that the changed clock dated move with it, and so does a lock that starts after `now`. */
+function applyBackwardJump(state: LockState, now: number): LockState {
+  const { reconciledAt, clockJump } = state.checkpoint
+  const rewindMs = reconciledAt - now
+  const isDrift = rewindMs <= DRIFT_TOLERANCE_MS
+  const isExtension = clockJump !== null && isBackwardJump(clockJump) && !isDrift
+  const jump = isExtension ? clockJump : createEmptyJump(state)
+
+  const rewindMsBySessionId = { ...jump.rewindMsBySessionId }
+  const sessions = state.sessions.map((session, index) => {
+    if (index >= jump.sessionCount) return shiftSession(session, -rewindMs)
+    if (session.state === "ended") return session
+    if (session.startedAt > now) {
+      rewindMsBySessionId[session.id] = (rewindMsBySessionId[session.id] ?? 0) + rewindMs
+    }
+    return rewindActiveSession(session, now, rewindMs)
+  })
+  const blockedLaunches = shiftBlockedLaunches(state, jump, -rewindMs)
+  const extendedJump = { ...jump, to: jump.to - rewindMs, rewindMsBySessionId }
+  return setCheckpoint(
+    { ...state, sessions, blockedLaunches },
+    now,
+    isDrift ? clockJump : extendedJump
   )
-  return { ...state, sessions, blockedLaunches }
 }
 
-function truncateSession(session: LockSession, instant: number): LockSession {
-  const endedAt = Math.min(session.endedAt ?? instant, instant)
-  return { ...truncateSuspensions(session, endedAt), endedAt }
-}
-
-/** A second forward jump extends the open one, which keeps its origin. */
-function recordJump(
-  state: LockState,
-  openJump: ClockJump | null,
-  now: number,
-  movedSessionIds: string[]
-): ClockJump {
-  const expectedNow = state.checkpoint.reconciledAt
-  if (openJump && !isBackwardJump(openJump) && now > expectedNow) return { ...openJump, to: now }
-  return { from: expectedNow, to: now, sessionCount: state.sessions.length, movedSessionIds }
+function createEmptyJump({ checkpoint, sessions, blockedLaunches }: LockState): ClockJump {
+  const { reconciledAt } = checkpoint
+  return {
+    from: reconciledAt,
+    to: reconciledAt,
+    sessionCount: sessions.length,
+    blockedLaunchCount: blockedLaunches.length,
+    rewindMsBySessionId: {},
+  }
 }
 
 function isBackwardJump(jump: ClockJump): boolean {
   return jump.to < jump.from
 }
 
-function returnsToOrigin(jump: ClockJump, now: number): boolean {
-  return now >= jump.from - CORRECTION_TOLERANCE_MS
-}
-
-function setCheckpoint(
-  state: LockState,
-  reconciledAt: number,
-  clockJump: ClockJump | null
-): LockState {
+/** A jump that is fully undone closes. */
+function setCheckpoint(state: LockState, reconciledAt: number, jump: ClockJump | null): LockState {
+  const clockJump = jump && jump.to !== jump.from ? jump : null
   return { ...state, checkpoint: { ...state.checkpoint, reconciledAt, clockJump } }
 }

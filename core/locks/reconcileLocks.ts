@@ -2,7 +2,8 @@ import { advanceSessions } from "./advanceSessions"
 import { applyClockJump, getExpectedNow } from "./clockJumps"
 import { pruneHistory, RETENTION_MS } from "../history/retention"
 import type { LockState } from "../lockState"
-import { listOccurrences } from "../schedules/scheduleOccurrences"
+import type { Schedule } from "../schedules/schedule"
+import { listOccurrences, type ScheduleOccurrence } from "../schedules/scheduleOccurrences"
 import type { ClockReading } from "../time/clockReading"
 import type { TimeZone } from "../time/timeZone"
 
@@ -23,7 +24,8 @@ export function reconcileLocks(
   const { now, ...clockFields } = reading
   const expectedNow = getExpectedNow(state.checkpoint, reading)
   const stateBeforeJump = advanceTo(state, expectedNow, context)
-  const stateAtNow = advanceTo(applyClockJump(stateBeforeJump, reading), now, context)
+  const stateAfterJump = applyClockJumpAndSkippedStarts(stateBeforeJump, now, context)
+  const stateAtNow = advanceTo(stateAfterJump, now, context)
   const stateInZone = startSchedulesSkippedByZoneChange(stateAtNow, reading, context)
   return pruneHistory({ ...stateInZone, checkpoint: { ...stateInZone.checkpoint, ...clockFields } })
 }
@@ -43,7 +45,22 @@ function advanceTo(state: LockState, instant: number, context: ReconcileContext)
   }
 }
 
-/** Moving east skips local time. A span whose start was skipped and that is not over starts now. */
+/** Correcting a clock that was behind skips the time that has really passed since its jump. */
+function applyClockJumpAndSkippedStarts(
+  state: LockState,
+  now: number,
+  context: ReconcileContext
+): LockState {
+  const { reconciledAt, clockJump, timeZoneId } = state.checkpoint
+  const stateAfterJump = applyClockJump(state, now)
+  if (!clockJump || stateAfterJump.checkpoint.reconciledAt <= reconciledAt) return stateAfterJump
+
+  const skippedFrom = Math.max(clockJump.from, reconciledAt)
+  const zone = context.getTimeZone(timeZoneId)
+  return startSkippedSchedules(stateAfterJump, zone, skippedFrom, context)
+}
+
+/** Moving east skips local time. */
 function startSchedulesSkippedByZoneChange(
   state: LockState,
   { now, timeZoneId }: ClockReading,
@@ -52,10 +69,24 @@ function startSchedulesSkippedByZoneChange(
   const previousZone = context.getTimeZone(state.checkpoint.timeZoneId)
   const zone = context.getTimeZone(timeZoneId)
   const skippedMs = zone.getUtcOffsetMs(now) - previousZone.getUtcOffsetMs(now)
-  if (skippedMs <= 0) return state
+  return skippedMs > 0 ? startSkippedSchedules(state, zone, now - skippedMs, context) : state
+}
 
-  const occurrences = listOccurrences(state.schedules, zone, now - skippedMs, now)
-    .filter(({ endsAt }) => endsAt === null || endsAt > now)
+/** A span that began after `skippedFrom`, is not over and has had no session starts now. */
+function startSkippedSchedules(
+  state: LockState,
+  zone: TimeZone,
+  skippedFrom: number,
+  context: ReconcileContext
+): LockState {
+  const now = state.checkpoint.reconciledAt
+  const hasSession = ({ schedule, startsAt }: ScheduleOccurrence<Schedule>): boolean =>
+    state.sessions.some(
+      ({ scheduleId, startedAt, endedAt }) =>
+        scheduleId === schedule.id && startedAt <= now && (endedAt ?? now) >= startsAt
+    )
+  const occurrences = listOccurrences(state.schedules, zone, skippedFrom, now)
+    .filter((occurrence) => (occurrence.endsAt ?? Infinity) > now && !hasSession(occurrence))
     .map((occurrence) => ({ ...occurrence, startsAt: now }))
   return { ...state, sessions: advanceSessions(state, occurrences, now, context.createId) }
 }

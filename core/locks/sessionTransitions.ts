@@ -33,7 +33,7 @@ export function createSession(
   }
 }
 
-export function endSession(session: LockSession, endedAt: number, endedBy: EndReason): LockSession {
+function endSession(session: LockSession, endedAt: number, endedBy: EndReason): LockSession {
   return { ...truncateSuspensions(session, endedAt), endedAt, endedBy, state: "ended" }
 }
 

@@ -161,6 +161,15 @@ describe("time zone change", () => {
     expect(getSessions(harness)).toEqual([])
   })
 
+  it("does not relock an unlocked span when the zone changes and changes back", async () => {
+    const harness = await setUpCore([{ schedules: [buildSchedule()] }])
+    harness.clock.advance(90 * MINUTE_MS)
+    await harness.core.endPressLock("work")
+    await changeZone(harness, "Atlantic/Azores")
+    await changeZone(harness, "UTC")
+    expect(getLockedProfileIds(harness)).toEqual([])
+  })
+
   it("does not relock a span that the user had unlocked", async () => {
     const harness = await setUpCore([{ schedules: [buildSchedule()] }])
     harness.clock.advance(90 * MINUTE_MS)
