@@ -20,7 +20,8 @@ export function createAppRuntime(services: Services): AppRuntime {
   const permissionStatus = createStore<PermissionStatus | null>(null)
   const requestedAction = createStore<NotificationAction | null>(null)
   const { handleBlockRequests, ...blockRequestFields } = createBlockRequestHandler(blocker, core)
-  const enqueueTask = createTaskQueue()
+  const enqueueSynchronization = createTaskQueue()
+  const enqueueNotificationUpdate = createTaskQueue()
   let wasPaused = false
 
   const runtime: AppRuntime = {
@@ -31,7 +32,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     ...blockRequestFields,
     ...createAppList(services.installedApps, core),
     synchronize: () =>
-      enqueueTask(async () => {
+      enqueueSynchronization(async () => {
         await runStep(readPermissions)
         await runStep(() => core.reconcile())
         await runStep(applyQueuedEvents)
@@ -58,7 +59,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   async function applyQueuedEvents(): Promise<void> {
     const events = await blocker.getQueuedEvents()
     for (const event of events.filter((event) => event.type === "tagScan")) {
-      await handleTagScanEvent(runtime, event)
+      await runStep(() => handleTagScanEvent(runtime, event))
     }
     await handleBlockRequests(events.filter((event) => event.type !== "tagScan"))
   }
@@ -67,9 +68,11 @@ export function createAppRuntime(services: Services): AppRuntime {
     return isBlockingPaused(core.status.getValue(), permissionStatus.getValue())
   }
 
-  async function refreshPausedNotification(): Promise<void> {
-    wasPaused = getIsPaused()
-    await updatePausedNotification(notifier, wasPaused)
+  /** Posting takes longer than cancelling, so unordered calls could leave a stale warning. */
+  function refreshPausedNotification(): Promise<void> {
+    const isPaused = getIsPaused()
+    wasPaused = isPaused
+    return enqueueNotificationUpdate(() => updatePausedNotification(notifier, isPaused))
   }
 
   core.status.subscribe(() => {

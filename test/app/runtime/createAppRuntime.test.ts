@@ -76,7 +76,13 @@ describe("background tag", () => {
     expect(services.toaster.show.mock.calls).toEqual([["Deep work is locked"]])
   })
 
-  it("is acknowledged in silence when unknown", async () => {
+  it("keeps translation syntax in a profile name as text", async () => {
+    const { services, tapTag } = await setUpRuntime([{ ...TAG_PROFILE, name: "$t(a) {{name}}" }])
+    await tapTag()
+    expect(services.toaster.show.mock.calls).toEqual([["$t(a) {{name}} is locked"]])
+  })
+
+  it("is acknowledged without a toast when unknown", async () => {
     const { services, device, tapTag } = await setUpRuntime([TAG_PROFILE])
     await tapTag({ uid: "04FFFFFF", payload: null })
     expect([device.events, services.toaster.show.mock.calls]).toEqual([[], []])
@@ -123,6 +129,14 @@ describe("block request", () => {
     expect(runtime.blockRequest.getValue()).toBeNull()
   })
 
+  it("is shown although the tag scan before it failed", async () => {
+    const { services, device, runtime, requestBlock } = await setUpRuntime([TAG_PROFILE])
+    services.notifier.cancel = () => Promise.reject(new Error("native failure"))
+    device.events = [{ ...TAG_SCAN, type: "tagScan", id: "tag", elapsedRealtime: 0, bootCount: 1 }]
+    await requestBlock(true)
+    expect(runtime.blockRequest.getValue()).not.toBeNull()
+  })
+
   it("is counted without a screen once the user has left", async () => {
     const { harness, device, runtime, requestBlock } = await setUpRuntime()
     await requestBlock(false)
@@ -158,6 +172,19 @@ describe("paused notification", () => {
   it("is cancelled when the lock ends", async () => {
     const { services, runtime } = await setUpPausedLock()
     await runtime.core.endPressLock("work")
+    expect(services.notifier.calls.at(-1)).toEqual({ method: "cancel", id: "blocking-paused" })
+  })
+
+  it("is cancelled when the lock ends while it is still being posted", async () => {
+    const { services, device, runtime } = await setUpRuntime()
+    const { show } = services.notifier
+    services.notifier.show = (...parameters) => flushPromises().then(() => show(...parameters))
+    device.permissions.overlay = false
+    await runtime.synchronize()
+    await runtime.core.startPressLock("work")
+    await runtime.core.endPressLock("work")
+    await flushPromises()
+    await flushPromises()
     expect(services.notifier.calls.at(-1)).toEqual({ method: "cancel", id: "blocking-paused" })
   })
 
