@@ -11,10 +11,11 @@ export function getLineLength(text: string): number {
   return Array.from(normalizeLine(text)).length
 }
 
-/** Equal for texts that differ only in letter case, spacing or Unicode normalization form. */
+/** Equal for texts that differ only in letter case, spacing, invisible marks or normalization form. */
 export function getComparisonKey(text: string): string {
+  const visibleText = normalizeLine(normalizeLine(text).replace(/\p{Cf}/gu, ""))
   // Upper case first, so that "ß" equals "SS" and both forms of sigma agree.
-  return normalizeLine(text).normalize("NFKC").toUpperCase().toLowerCase().normalize("NFKC")
+  return visibleText.normalize("NFKC").toUpperCase().toLowerCase().normalize("NFKC")
 }
 
 /** Like getComparisonKey, and also ignores accents. */

@@ -1,11 +1,10 @@
-import { getLineLength } from "./singleLineText"
+import { getComparisonKey, getLineLength } from "./singleLineText"
 import { MAX_NAME_LENGTH } from "../limits"
 
 export type NameError = "empty" | "tooLong"
 
 /** The rule for a profile's name and a key's label. */
 export function validateName(name: string): NameError | undefined {
-  const length = getLineLength(name)
-  if (length === 0) return "empty"
-  return length > MAX_NAME_LENGTH ? "tooLong" : undefined
+  if (getComparisonKey(name) === "") return "empty"
+  return getLineLength(name) > MAX_NAME_LENGTH ? "tooLong" : undefined
 }

@@ -18,6 +18,12 @@ function getProfile(harness) {
 describe("validateProfile", () => {
   it.each([
     ["a blank name", { name: " \n\u200b" }, { name: "empty" }],
+    ["a name of invisible characters", { name: "\u200e \u2060" }, { name: "empty" }],
+    [
+      "a name that differs in a direction mark",
+      { name: "\u200eCafé Straße" },
+      { name: "duplicate" },
+    ],
     ["31 code points", { name: "a".repeat(31) }, { name: "tooLong" }],
     ["30 astral code points", { name: "😀".repeat(30) }, {}],
     ["a name that differs in case and spaces", { name: " CAFÉ  straße\n" }, { name: "duplicate" }],
@@ -51,7 +57,7 @@ describe("validateProfile", () => {
       { suspensionPolicy: "outOfRange" },
     ],
     ["a reminder of 81 code points", { reminderText: "a".repeat(81) }, { reminderText: "tooLong" }],
-  ])("judges %s", async (_description, overrides, expectedErrors) => {
+  ])("validates %s", async (_description, overrides, expectedErrors) => {
     const harness = await setUpCore([{ name: "Café Straße" }])
     expect(validateProfile(buildDraft({ id: "new", ...overrides }), harness.getSnapshot())).toEqual(
       expectedErrors
