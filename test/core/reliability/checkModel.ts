@@ -2,6 +2,7 @@ import fc from "fast-check"
 import assert from "node:assert/strict"
 
 import { CommandError } from "core/commandError"
+import { getActiveSessions } from "core/locks/lockSession"
 
 import { actionArbitrary, draftsArbitrary, isClockAction, runAction } from "./modelActions"
 import { openMemoryDatabase } from "../../../dev/standIns/sqliteDatabase"
@@ -43,7 +44,7 @@ function getLatestTime(before, clock) {
 }
 
 function assertLocksEndForAllowedReasons(before, after, action, clock) {
-  for (const session of before.sessions.filter(({ state }) => state === "active")) {
+  for (const session of getActiveSessions(before.sessions)) {
     const laterSession = after.sessions.find(({ id }) => id === session.id)
     if (laterSession?.state === "active") continue
     const profile = before.profiles.find(({ id }) => id === session.profileId)
@@ -65,8 +66,15 @@ function assertLocksEndForAllowedReasons(before, after, action, clock) {
   }
 }
 
+function listEndReasons(before, after) {
+  const activeIds = getActiveSessions(before.sessions).map(({ id }) => id)
+  return after.sessions.flatMap(({ id, endedBy }) =>
+    activeIds.includes(id) ? (endedBy ?? []) : []
+  )
+}
+
 function assertLocksAreNotWeakened(before, after) {
-  for (const { id, profileId } of after.sessions.filter(({ state }) => state === "active")) {
+  for (const { id, profileId } of getActiveSessions(after.sessions)) {
     if (!before.sessions.some((session) => session.id === id)) continue
     const [earlier, later] = [before, after].map(({ profiles }) =>
       profiles.find((profile) => profile.id === profileId)
@@ -99,9 +107,13 @@ async function assertDatabaseInvariants({ database, clock, publishedPlan }) {
   )
 }
 
-/** Rejects with a shrunk counterexample if a sequence violates an invariant. */
+/**
+ * Resolves to the sorted end reasons whose rule was checked. Rejects with a shrunk counterexample
+ * if a sequence violates an invariant.
+ */
 export async function checkModel(sequenceCount, seed) {
   const database = await openMemoryDatabase()
+  const endReasons = new Set()
   await fc.assert(
     fc.asyncProperty(sequenceArbitrary, async ({ drafts, actions, ...options }) => {
       await clearTables(database)
@@ -113,8 +125,10 @@ export async function checkModel(sequenceCount, seed) {
         assertLocksEndForAllowedReasons(before, harness.getSnapshot(), action, harness.clock)
         assertLocksAreNotWeakened(before, harness.getSnapshot())
         await assertDatabaseInvariants(harness)
+        for (const reason of listEndReasons(before, harness.getSnapshot())) endReasons.add(reason)
       }
     }),
     { seed, numRuns: sequenceCount }
   )
+  return [...endReasons].sort()
 }

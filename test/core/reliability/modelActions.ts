@@ -62,8 +62,8 @@ const ACTIONS = {
     { keyId: fc.constantFrom(...Object.keys(SCANS)), intent },
     ({ core }, action) => core.submitScan(SCANS[action.keyId], action.intent),
   ],
-  startBreak: [4, { profileId }, ({ core }, action) => core.startSuspension(action.profileId)],
-  endBreak: [1, { profileId }, ({ core }, action) => core.endSuspension(action.profileId)],
+  startSuspension: [4, { profileId }, ({ core }, action) => core.startSuspension(action.profileId)],
+  endSuspension: [1, { profileId }, ({ core }, action) => core.endSuspension(action.profileId)],
   emergency: [3, {}, ({ core }) => core.spendEmergencyUnlock()],
   refill: [
     1,
