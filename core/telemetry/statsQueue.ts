@@ -5,7 +5,7 @@ import type { Random } from "../ports/random"
 import type { StatsBatch } from "../ports/statsEndpoint"
 
 export const MAX_QUEUED_EVENT_COUNT = 5000
-export const BATCH_EVENT_COUNT = 100
+const BATCH_EVENT_COUNT = 100
 
 /** Inserts nothing while the queue holds MAX_QUEUED_EVENT_COUNT unexpired events. */
 export async function insertEvent(
