@@ -5,7 +5,12 @@ const STORAGE_KEY = "settings"
 
 export async function loadSettings(store: KeyValueStore): Promise<AppSettings> {
   const json = await store.getItem(STORAGE_KEY)
-  return { ...DEFAULT_SETTINGS, ...JSON.parse(json ?? "{}") }
+  try {
+    return { ...DEFAULT_SETTINGS, ...JSON.parse(json ?? "{}") }
+  } catch {
+    // Corrupt settings must not prevent an unlock. The user may have turned statistics off.
+    return { ...DEFAULT_SETTINGS, statsEnabled: false }
+  }
 }
 
 export async function saveSettings(store: KeyValueStore, settings: AppSettings): Promise<void> {

@@ -124,6 +124,25 @@ describe("database that fails to open", () => {
   })
 })
 
+describe("corrupt settings", () => {
+  async function restartOnCorruptSettings() {
+    const harness = await setUpLockedCore()
+    await harness.ports.settingsStore.setItem("settings", '{"statsEna')
+    await harness.restart()
+    return harness
+  }
+
+  it("do not prevent an unlock", async () => {
+    const harness = await restartOnCorruptSettings()
+    await harness.core.endPressLock("work")
+    expect(getLockedProfileIds(harness)).toEqual([])
+  })
+
+  it("leave statistics off", async () => {
+    expect((await restartOnCorruptSettings()).getSnapshot().settings.statsEnabled).toBe(false)
+  })
+})
+
 describe("full disk", () => {
   const largeDraft = buildDraft({
     id: "large",
