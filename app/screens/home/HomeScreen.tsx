@@ -2,20 +2,16 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus"
 import { type ReactElement, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { type ScrollView, StyleSheet, View } from "react-native"
-import Animated, {
-  FadeIn,
-  FadeOut,
-  LayoutAnimationConfig,
-  LinearTransition,
-} from "react-native-reanimated"
+import { LayoutAnimationConfig } from "react-native-reanimated"
 
 import { Button, Screen } from "@/components"
 import { useActiveLocks } from "@/components/locks/useActiveLocks"
 import { useCoreSelector } from "@/hooks"
 import type { ScreenProps } from "@/navigators/routes"
-import { durationsMs, spacing } from "@/theme"
+import { spacing } from "@/theme"
 
 import { BlockingWarnings } from "./BlockingWarnings"
+import { FadeTransition, MoveTransition } from "./CardTransitions"
 import { HomeHeader } from "./HomeHeader"
 import { LockCard } from "./LockCard"
 import { LockedTodayCard } from "./LockedTodayCard"
@@ -23,10 +19,6 @@ import { NoProfiles } from "./NoProfiles"
 import { ProfileList } from "./ProfileList"
 import { ReliabilityOffer } from "./ReliabilityOffer"
 import { ScanButton } from "./ScanButton"
-
-const CARD_ENTRANCE = FadeIn.duration(durationsMs.long)
-const CARD_EXIT = FadeOut.duration(durationsMs.short)
-const CARD_MOVEMENT = LinearTransition.duration(durationsMs.long)
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { t } = useTranslation()
@@ -65,17 +57,17 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
         <View style={styles.cards}>
           <BlockingWarnings hasActiveLock={locks.length > 0} />
           {locks.map((lock) => (
-            <Animated.View key={lock.session.id} entering={CARD_ENTRANCE} exiting={CARD_EXIT}>
+            <FadeTransition key={lock.session.id}>
               <LockCard lock={lock} />
-            </Animated.View>
+            </FadeTransition>
           ))}
           {locks.length === 0 && <LockedTodayCard />}
           <ReliabilityOffer />
         </View>
       </LayoutAnimationConfig>
-      <Animated.View layout={CARD_MOVEMENT}>
+      <MoveTransition>
         <ProfileList profiles={profiles} locks={locks} />
-      </Animated.View>
+      </MoveTransition>
     </Screen>
   )
 }
