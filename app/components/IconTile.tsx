@@ -26,7 +26,7 @@ export function IconTile({ icon, tone = "primary", size = 40 }: IconTileProps): 
         },
       ]}
     >
-      <Icon icon={icon} size={Math.round(size * 0.55)} color={foreground} />
+      <Icon icon={icon} size={Math.round(size * 0.6)} color={foreground} />
     </View>
   )
 }

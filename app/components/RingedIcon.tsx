@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 
 import { radii, type Tone, toneColors, useTheme } from "@/theme"
 
@@ -9,19 +9,23 @@ import { Rings } from "./Rings"
 interface RingedIconProps {
   icon: IconComponent
   tone?: Tone
+  /** Reduced in a short window, which needs the room for the text below. */
   size?: number
   isPulsing?: boolean
 }
+
+const MAX_HEIGHT_RATIO = 0.24
 
 /** An icon on a solid disc inside rings. */
 export function RingedIcon({
   icon,
   tone = "primary",
-  size = 200,
+  size: maxSize = 200,
   isPulsing,
 }: RingedIconProps): ReactElement {
   const { colors } = useTheme()
   const { foreground } = toneColors[tone]
+  const size = Math.min(maxSize, Math.round(useWindowDimensions().height * MAX_HEIGHT_RATIO))
   const discSize = size * 0.4
   return (
     <Rings

@@ -24,7 +24,14 @@ export function SectionLabel({ label, action }: SectionLabelProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  label: { flex: 1, marginLeft: spacing.xs, marginTop: 20, marginBottom: spacing.sm },
-  action: { maxWidth: "60%", marginTop: spacing.sm, marginRight: -spacing.sm },
+  // At a large font scale, the action moves below the label.
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  label: {
+    flexGrow: 1,
+    flexShrink: 1,
+    marginLeft: spacing.xs,
+    marginTop: 20,
+    marginBottom: spacing.sm,
+  },
+  action: { flexShrink: 1, marginTop: spacing.sm, marginRight: -10 },
 })

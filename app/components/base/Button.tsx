@@ -62,7 +62,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {!isBusy && icon && (
-        <Icon icon={icon} size={isCompact ? 16 : 20} color={contentColor} weight="bold" />
+        <Icon icon={icon} size={isCompact ? 18 : 20} color={contentColor} weight="bold" />
       )}
       <Text
         variant={isCompact ? "secondary" : "body"}
@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  compact: { gap: 6, paddingHorizontal: spacing.md },
+  compact: { gap: 6, paddingHorizontal: 14 },
   label: { flexShrink: 1 },
 })

@@ -41,6 +41,7 @@ export function Chip({
         weight={isSelected ? "semiBold" : "medium"}
         color={isSelected ? "primary" : "textPrimary"}
         align="center"
+        maxFontSizeMultiplier={1.6}
       >
         {label}
       </Text>

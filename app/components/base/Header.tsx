@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1, marginLeft: spacing.xs },
+  title: { flex: 1, marginLeft: spacing.xs, marginRight: spacing.md },
 })

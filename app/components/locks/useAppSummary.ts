@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 
 import { getListedPackages, type Profile } from "core/profiles/profile"
 
-/** "9 apps", or "All apps but 3" for an allow list. */
+/** "9 apps", or "All apps except 3" for an allow list. */
 export function useAppSummary(profile: Profile): string {
   const { t } = useTranslation()
   const count = getListedPackages(profile).length

@@ -12,7 +12,7 @@ import { RingedIcon } from "../RingedIcon"
 
 interface NfcPromptProps {
   title: string
-  /** Defaults to where to hold the tag. */
+  /** Defaults to where to hold the tag, unless there is an error. */
   description?: string
   errorMessage?: string | null
   isComplete?: boolean
@@ -66,7 +66,7 @@ export function NfcPrompt({
         />
       }
       title={title}
-      description={description ?? t("nfc.holdTag")}
+      description={description ?? (errorMessage ? undefined : t("nfc.holdTag"))}
     >
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       {children}

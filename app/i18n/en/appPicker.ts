@@ -2,8 +2,8 @@ export const appPicker = {
   title: { blockList: "Choose apps", allowList: "Choose apps to allow" },
   search: "Search apps",
   clearSearch: "Clear search",
-  sections: { selected: "Selected", suggested: "Suggested", other: "All apps" },
-  notInstalled: "Not installed",
+  sections: { selected: "In this profile", suggested: "Suggested", other: "All apps" },
+  notInstalled: "Uninstalled app",
   allowListNote: "Every other app is blocked, including new ones. Calls always work.",
   lockedNote: {
     blockList: "While the lock is on, you can add apps but not remove them.",

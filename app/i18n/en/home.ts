@@ -20,7 +20,7 @@ export const home = {
   nextStartLabel: "Next lock: {{time}}",
   noApps: "No apps to block. Tap to add some.",
   allApps: "All apps",
-  allAppsExcept: "All apps but {{count}}",
+  allAppsExcept: "All apps except {{count}}",
 
   locked: "Locked",
   strictlyLocked: "Locked · Strict",

@@ -11,6 +11,12 @@ export const keys = {
     empty: "Give this key a name.",
     tooLong: "Use {{maxLength}} characters or fewer.",
   },
+  discard: {
+    title: "Discard the new name?",
+    description: "This key will still be called “{{label}}”.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
   deleteKey: "Delete key",
   deleteTitle: "Delete “{{label}}”?",
   deleteDescription: "It will no longer lock or unlock anything, unless you add it again.",

@@ -56,7 +56,7 @@ export const profileEditor = {
   exactAlarm: {
     title: "Start schedules on time",
     description:
-      "Your profile is saved. Allow “Alarms & reminders” so that it locks on the minute. Without it, Blocker Tags keeps running, with a notification, while a schedule is on.",
+      "Your profile is saved. Allow “Alarms & reminders” so that it locks on the minute. Without it, Blocker Tags has to keep running between locks, with a notification.",
     decline: "Not now",
   },
   options: {

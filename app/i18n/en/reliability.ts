@@ -18,7 +18,7 @@ export const reliability = {
   },
   exactAlarm: {
     title: "Alarms and reminders",
-    description: "Schedules start on the minute, with no standing notification in between.",
+    description: "Schedules start on the minute, and the app can rest between locks.",
   },
   tagIntents: {
     title: "Launch via NFC",

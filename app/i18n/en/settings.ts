@@ -4,7 +4,7 @@ export const settings = {
   ready: "Ready",
   needsAttention: "Check",
   permissionMissing: "A permission is missing",
-  reliabilityDescription: "Battery, alarms",
+  reliabilityDescription: "Battery and alarms",
   noKeys: "None yet",
   tagCount_one: "{{count}} tag",
   tagCount_other: "{{count}} tags",

@@ -40,7 +40,7 @@ export const setup = {
     decline: "No thanks",
   },
   restricted: {
-    link: "Android won’t let you turn one on?",
+    link: "Can’t turn a permission on?",
     title: "Allow restricted settings",
     description: "Android holds back some permissions from apps installed outside an app store.",
     steps: [

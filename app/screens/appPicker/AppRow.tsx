@@ -30,8 +30,8 @@ export function AppRow({ entry, selection, isDisabled }: AppRowProps): ReactElem
   return (
     <Row
       role="checkbox"
-      title={label}
-      subtitle={isInstalled ? undefined : t("appPicker.notInstalled")}
+      title={isInstalled ? label : t("appPicker.notInstalled")}
+      subtitle={isInstalled ? undefined : packageName}
       leading={<AppIcon packageName={packageName} />}
       trailing={<Checkbox isChecked={isChecked} />}
       isChecked={isChecked}

@@ -44,17 +44,17 @@ export function CodeGeneratorScreen(): ReactElement {
     form.createKey(getCredential({ type: "qr", text: keyText }))
   }
 
-  // On a small screen, the name field and the export buttons are below the fold.
-  function revealControls(): void {
+  // On a small screen, the name field and the export result are below the fold.
+  function scrollToEnd(): void {
     scrollViewRef.current?.scrollToEnd()
   }
 
   useEffect(() => {
-    if (lastResult) revealControls()
+    if (lastResult) scrollToEnd()
   }, [lastResult])
 
   function submitCode(): void {
-    if (!form.validateLabel()) revealControls()
+    if (!form.validateLabel()) scrollToEnd()
     else if (hasCopy) createKey()
     else setIsConfirming(true)
   }
@@ -67,6 +67,26 @@ export function CodeGeneratorScreen(): ReactElement {
       footer={
         <>
           <ErrorText message={form.errorMessage} />
+          <View style={styles.actions}>
+            <Button
+              label={t("keySetup.generator.save")}
+              variant="tinted"
+              isCompact
+              icon={DownloadSimpleIcon}
+              isBusy={runningAction === "save"}
+              onPress={saveImage}
+              style={styles.action}
+            />
+            <Button
+              label={t("keySetup.generator.share")}
+              variant="tinted"
+              isCompact
+              icon={ShareNetworkIcon}
+              isBusy={runningAction === "share"}
+              onPress={shareImage}
+              style={styles.action}
+            />
+          </View>
           <Button label={t("keySetup.qr.use")} isBusy={form.isBusy} onPress={submitCode} />
         </>
       }
@@ -80,34 +100,14 @@ export function CodeGeneratorScreen(): ReactElement {
           {t("keySetup.generator.instruction")}
         </Text>
       </View>
-      <View style={styles.controls}>
-        <KeyLabelField form={form} />
-        <View style={styles.actions}>
-          <Button
-            label={t("keySetup.generator.save")}
-            variant="tinted"
-            icon={DownloadSimpleIcon}
-            isBusy={runningAction === "save"}
-            onPress={saveImage}
-            style={styles.action}
-          />
-          <Button
-            label={t("keySetup.generator.share")}
-            variant="tinted"
-            icon={ShareNetworkIcon}
-            isBusy={runningAction === "share"}
-            onPress={shareImage}
-            style={styles.action}
-          />
-        </View>
-        {lastResult && (
-          <Notice
-            isAnnounced
-            tone={lastResult === "saved" || lastResult === "shared" ? "primary" : "danger"}
-            message={t(`keySetup.generator.results.${lastResult}`)}
-          />
-        )}
-      </View>
+      <KeyLabelField form={form} />
+      {lastResult && (
+        <Notice
+          isAnnounced
+          tone={lastResult === "saved" || lastResult === "shared" ? "primary" : "danger"}
+          message={t(`keySetup.generator.results.${lastResult}`)}
+        />
+      )}
       <ConfirmationSheet
         isVisible={isConfirming}
         isDestructive
@@ -116,10 +116,7 @@ export function CodeGeneratorScreen(): ReactElement {
         confirmLabel={t("keySetup.generator.unsavedConfirm")}
         cancelLabel={t("keySetup.generator.unsavedCancel")}
         onConfirm={createKey}
-        onCancel={() => {
-          setIsConfirming(false)
-          revealControls()
-        }}
+        onCancel={() => setIsConfirming(false)}
       />
       <DiscardSheet
         guard={guard}
@@ -132,7 +129,6 @@ export function CodeGeneratorScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   instruction: { maxWidth: 320, alignSelf: "center", gap: spacing.xs },
-  controls: { gap: spacing.sm },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: "48%" },
+  action: { flexGrow: 1, minWidth: "45%" },
 })

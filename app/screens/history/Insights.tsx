@@ -14,12 +14,13 @@ import {
   SectionLabel,
   Text,
 } from "@/components"
-import { useAppLabel, useCoreSelector, useTimeFormatter } from "@/hooks"
+import { useAppList, useCoreSelector, useTimeFormatter } from "@/hooks"
 import { spacing } from "@/theme"
 import { summarizeBlockedLaunches } from "core/history/blockedLaunchSummary"
 import { getConsecutiveDayCount } from "core/history/lockedTime"
 import { RETENTION_DAY_COUNT } from "core/history/retention"
 import type { LockSession } from "core/locks/lockSession"
+import type { InstalledApp } from "core/ports/installedApps"
 
 const MOST_TRIED_APP_COUNT = 3
 
@@ -34,6 +35,12 @@ export function Insights({
   const { zone } = useTimeFormatter()
   const launches = useCoreSelector((snapshot) => snapshot.blockedLaunches)
   const { totalCount, packages } = summarizeBlockedLaunches(launches, zone, now)
+  const appList = useAppList()
+  // An uninstalled app and system settings have no label, so they count in the total only.
+  const triedApps = packages.flatMap(({ packageName, launchCount }) => {
+    const app = appList.type === "ready" ? appList.appsByPackageName.get(packageName) : undefined
+    return app ? [{ app, launchCount }] : []
+  })
   const dayCount = getConsecutiveDayCount(sessions, zone, now)
 
   return (
@@ -54,12 +61,12 @@ export function Insights({
           value={String(totalCount)}
         />
       </View>
-      {packages.length > 0 && (
+      {triedApps.length > 0 && (
         <>
           <SectionLabel label={t("history.mostTried")} />
           <RowGroup>
-            {packages.slice(0, MOST_TRIED_APP_COUNT).map((app) => (
-              <TriedAppRow key={app.packageName} {...app} />
+            {triedApps.slice(0, MOST_TRIED_APP_COUNT).map(({ app, launchCount }) => (
+              <TriedAppRow key={app.packageName} app={app} launchCount={launchCount} />
             ))}
           </RowGroup>
         </>
@@ -90,16 +97,21 @@ function FigureCard({ icon, label, value }: FigureCardProps): ReactElement {
   )
 }
 
-function TriedAppRow(props: { packageName: string; launchCount: number }): ReactElement {
+function TriedAppRow({
+  app,
+  launchCount,
+}: {
+  app: InstalledApp
+  launchCount: number
+}): ReactElement {
   const { t } = useTranslation()
-  const label = useAppLabel(props.packageName) ?? props.packageName
-  const attempts = t("history.attemptCount", { count: props.launchCount })
+  const attempts = t("history.attemptCount", { count: launchCount })
   return (
     <Row
-      leading={<AppIcon packageName={props.packageName} size={32} />}
-      title={label}
+      leading={<AppIcon packageName={app.packageName} size={32} />}
+      title={app.label}
       value={attempts}
-      aria-label={`${label}: ${attempts}`}
+      aria-label={`${app.label}: ${attempts}`}
     />
   )
 }

@@ -58,7 +58,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
             <IconTile icon={METHOD_ICONS[method]} size={44} />
             <View style={styles.fill}>
               <Text weight="semiBold">{name}</Text>
-              <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+              <Text variant="secondary" color="textSecondary" numberOfLines={2}>
                 {detail}
               </Text>
             </View>
@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   identity: {
     flexGrow: 1,
     // At a large font scale on a narrow screen, the button wraps instead of squeezing the name.
-    flexBasis: 156,
+    flexBasis: 148,
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",

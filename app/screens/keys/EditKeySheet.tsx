@@ -20,6 +20,7 @@ export function EditKeySheet({ unlockKey, onDelete, onClose }: EditKeySheetProps
   const { runCommand, isBusy, errorMessage } = useCommand()
   const [label, setLabel] = useState(unlockKey.label)
   const [isSubmitted, setIsSubmitted] = useState(false)
+  const [isDiscardPending, setIsDiscardPending] = useState(false)
   const nameError = validateName(label)
 
   async function saveLabel(): Promise<void> {
@@ -28,6 +29,19 @@ export function EditKeySheet({ unlockKey, onDelete, onClose }: EditKeySheetProps
     if (await runCommand(() => core.renameKey(unlockKey.id, label))) onClose()
   }
 
+  if (isDiscardPending) {
+    return (
+      <ConfirmationSheet
+        title={t("keys.discard.title")}
+        description={t("keys.discard.description", { label: unlockKey.label })}
+        confirmLabel={t("keys.discard.confirm")}
+        cancelLabel={t("keys.discard.cancel")}
+        isDestructive
+        onConfirm={onClose}
+        onCancel={() => setIsDiscardPending(false)}
+      />
+    )
+  }
   return (
     <ConfirmationSheet
       title={t("keys.editTitle")}
@@ -43,7 +57,7 @@ export function EditKeySheet({ unlockKey, onDelete, onClose }: EditKeySheetProps
       isBusy={isBusy}
       errorMessage={errorMessage}
       onConfirm={() => void saveLabel()}
-      onCancel={onClose}
+      onCancel={label === unlockKey.label ? onClose : () => setIsDiscardPending(true)}
     >
       <TextField
         label={t("keys.name")}

@@ -61,7 +61,11 @@ export function ProfileChooserScreen({
   }
 
   const renderCloseButton = (label: string): ReactElement => (
-    <Button label={label} variant="tinted" onPress={navigation.goBack} />
+    <Button
+      label={label}
+      variant={unconfirmedProfile ? "outline" : "tinted"}
+      onPress={navigation.goBack}
+    />
   )
 
   if (lockedName !== null) {
