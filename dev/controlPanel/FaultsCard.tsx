@@ -7,6 +7,7 @@ import { useSimulatorContext, useStoredField } from "../simulator/simulatorConte
 
 const FAULT_LABELS: Record<FaultName, string> = {
   storageOpen: "Database fails to open",
+  storageOpenPending: "Database keeps opening",
   storageWrite: "Writes fail",
   storageFull: "Storage is full",
   planPublication: "Plan fails to publish",

@@ -21,6 +21,7 @@ export type PermissionName =
 
 export type FaultName =
   | "storageOpen"
+  | "storageOpenPending"
   | "storageWrite"
   | "storageFull"
   | "appList"

@@ -1,6 +1,7 @@
 import { describeVariants } from "./support/variants"
+import { pressButton } from "../acceptance/support/controls"
 import { test } from "../acceptance/support/fixtures"
-import { openAppPicker, openEditor, pressButton } from "../acceptance/support/profileEditor"
+import { openAppPicker, openEditor } from "../acceptance/support/profileEditor"
 import { buildProfile, PACKAGES } from "../acceptance/support/records"
 
 describeVariants(({ name: variant, pickName }) => {

@@ -4,7 +4,7 @@ import { describeVariants } from "./support/variants"
 import { issueTestRefillCode } from "../../dev/signing/testRefillKey"
 import {
   lockWithDeskTag,
-  spendUnlock,
+  spendEmergencyUnlock,
   submitRefillCode,
 } from "../acceptance/emergency/emergencyActions"
 import { test } from "../acceptance/support/fixtures"
@@ -18,10 +18,7 @@ describeVariants((variant) => {
   })
 
   test("unlocks", async ({ phone, simulator, saveScreenshot }) => {
-    async function saveState(state) {
-      await phone.locator(".toast").waitFor({ state: "hidden" })
-      await saveScreenshot(`${variant.name}/emergency-${state}`)
-    }
+    const saveState = (state) => saveScreenshot(`${variant.name}/emergency-${state}`)
 
     await saveState("no-lock")
 
@@ -36,7 +33,7 @@ describeVariants((variant) => {
     for (let remaining = 5; remaining > 0; remaining -= 1) {
       await lockWithDeskTag(simulator)
       if (remaining === 3) await saveState("some")
-      await spendUnlock(phone)
+      await spendEmergencyUnlock(phone)
     }
     await lockWithDeskTag(simulator)
     await saveState("none-left")

@@ -1,6 +1,7 @@
 import { describeVariants } from "./support/variants"
+import { pressButton } from "../acceptance/support/controls"
 import { test } from "../acceptance/support/fixtures"
-import { openEditor, pressButton } from "../acceptance/support/profileEditor"
+import { openEditor } from "../acceptance/support/profileEditor"
 import { buildProfile, buildSchedule, HOUR_MS } from "../acceptance/support/records"
 
 describeVariants((variant) => {

@@ -1,11 +1,7 @@
 import { describeVariants } from "./support/variants"
+import { pressButton } from "../acceptance/support/controls"
 import { test } from "../acceptance/support/fixtures"
-import {
-  exportImage,
-  openEditor,
-  openKeySetup,
-  pressButton,
-} from "../acceptance/support/profileEditor"
+import { exportImage, openEditor, openKeySetup } from "../acceptance/support/profileEditor"
 import {
   buildCodeKey,
   buildKeyProfile,

@@ -1,4 +1,6 @@
 import { describeVariants } from "./support/variants"
+import { durationsMs } from "../../app/theme/metrics"
+import { HOLD_DURATION_MS } from "../../core/locks/lockSession"
 import {
   BEDTIME,
   DEEP_WORK,
@@ -8,9 +10,6 @@ import {
   SAMPLE_SCHEDULES,
 } from "../../dev/simulator/sampleRecords"
 import {
-  disableConfirmationTimeout,
-  getButton,
-  getHeading,
   lockByCode,
   lockByPress,
   pressHoldRing,
@@ -19,8 +18,11 @@ import {
   spendAllEmergencyUnlocks,
   startBreak,
 } from "../acceptance/locks/lockActions"
+import { getButton, getHeading } from "../acceptance/support/controls"
 import { test as baseTest, expect } from "../acceptance/support/fixtures"
+import { activateWithScreenReader } from "../acceptance/support/nativeProps"
 import { DESK_TAG, HOUR_MS, MINUTE_MS, PACKAGES, SECOND_MS } from "../acceptance/support/records"
+import { disableTimeout } from "../acceptance/support/timeouts"
 
 describeVariants(({ name: variantName, pickName }) => {
   const test = baseTest.extend<{ capture: (name: string) => Promise<void> }>({
@@ -137,10 +139,19 @@ describeVariants(({ name: variantName, pickName }) => {
     await capture("hold-filling")
     await page.mouse.up()
     await capture("hold-released")
-    await disableConfirmationTimeout(page)
+    await disableTimeout(page, durationsMs.confirmation)
     await pressHoldRing(phone)
     await getHeading(phone, "Unlocked").waitFor()
     await capture("hold-complete")
+  })
+
+  test("hold with a screen reader", async ({ openHome, page, phone, capture }) => {
+    await openHome(records)
+    await lockByPress(phone, dinner.name)
+    await getButton(phone, `Hold to unlock: ${dinner.name}`).click()
+    await disableTimeout(page, HOLD_DURATION_MS)
+    await activateWithScreenReader(getButton(phone, "Hold to unlock"))
+    await capture("hold-screen-reader")
   })
 
   test("camera scanner", async ({ openHome, page, phone, simulator, capture }) => {
@@ -154,7 +165,7 @@ describeVariants(({ name: variantName, pickName }) => {
     await capture("scanner-camera")
     await showCode(phone, simulator, "https://example.com")
     await capture("scanner-wrong-key")
-    await disableConfirmationTimeout(page)
+    await disableTimeout(page, durationsMs.confirmation)
     await showCode(phone, simulator)
     await capture("scanner-success")
   })
@@ -175,7 +186,7 @@ describeVariants(({ name: variantName, pickName }) => {
     await openHome(records)
     await getButton(phone, `Lock ${deepWork.name}`).click()
     await capture("tag-waiting")
-    await disableConfirmationTimeout(page)
+    await disableTimeout(page, durationsMs.confirmation)
     await simulator.tapTag(DESK_TAG)
     await capture("tag-success")
     await getButton(phone, "Done").click()

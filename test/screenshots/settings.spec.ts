@@ -55,6 +55,10 @@ describeVariants((variant) => {
     await phone.getByRole("button", { name: "Save" }).click()
     await saveState("rename-error")
 
+    await phone.getByRole("button", { name: "Cancel" }).click()
+    await saveState("rename-unsaved")
+    await phone.getByRole("button", { name: "Keep editing" }).click()
+
     await phone.getByRole("button", { name: "Delete key" }).click()
     await saveState("delete-refused")
     await simulator.goBack()

@@ -18,7 +18,7 @@ describeVariants((variant) => {
     await saveState("consent")
     await phone.getByRole("button", { name: "No thanks" }).click()
 
-    await phone.getByRole("button", { name: "Android won’t let you" }).click()
+    await phone.getByRole("button", { name: "Can’t turn a permission on" }).click()
     await saveState("restricted-settings")
     await phone.getByRole("button", { name: "Close" }).click()
 
@@ -50,7 +50,6 @@ describeVariants((variant) => {
     await simulator.tapTag(DESK_TAG)
     const notifications = await simulator.getNotifications()
     await simulator.tapNotification(notifications.find(({ title }) => title.includes("paused")).id)
-    await phone.locator(".toast").waitFor({ state: "hidden" })
     await saveState("paused")
   })
 })

@@ -3,6 +3,12 @@ import { test } from "../acceptance/support/fixtures"
 import { PACKAGES } from "../acceptance/support/records"
 
 describeVariants((variant) => {
+  test("loading", async ({ simulator, saveScreenshot }) => {
+    await simulator.injectFault("storageOpenPending")
+    await simulator.launchApp(PACKAGES.blockerTags)
+    await saveScreenshot(`${variant.name}/home-loading`)
+  })
+
   test("storage error", async ({ simulator, saveScreenshot }) => {
     await simulator.injectFault("storageOpen")
     await simulator.launchApp(PACKAGES.blockerTags)

@@ -2,8 +2,13 @@ import type { Locator } from "@playwright/test"
 import { execFileSync } from "node:child_process"
 
 import { getVisibleText } from "./steps"
-import { spendUnlock, submitRefillCode } from "../emergency/emergencyActions"
-import { getButton, lockByPress, spendAllEmergencyUnlocks } from "../locks/lockActions"
+import {
+  expectRemainingCount,
+  spendEmergencyUnlock,
+  submitRefillCode,
+} from "../emergency/emergencyActions"
+import { lockByPress, spendAllEmergencyUnlocks } from "../locks/lockActions"
+import { getButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, PACKAGES } from "../support/records"
 
@@ -14,10 +19,6 @@ function issueRefillCode(installId: string) {
     encoding: "utf8",
     env: { ...process.env, REFILL_PRIVATE_KEY_FILE: "dev/signing/refill-private.pem" },
   })
-}
-
-async function expectRemainingCount(phone: Locator, count: number) {
-  await expect(phone.getByLabel(`${count} of 6 emergency unlocks left`)).toBeVisible()
 }
 
 async function lockAndOpenEmergency(phone: Locator) {
@@ -36,7 +37,7 @@ test("check 9: an emergency unlock ends every lock and leaves 5", async ({
   await lockAndOpenEmergency(phone)
   await expectRemainingCount(phone, 6)
 
-  await spendUnlock(phone)
+  await spendEmergencyUnlock(phone)
 
   await expectRemainingCount(phone, 5)
   expect(await simulator.getSessions()).toMatchObject([
@@ -57,7 +58,7 @@ test("check 9: at 0, a code from support refills once", async ({ openHome, phone
   await submitRefillCode(phone, code)
   await expectRemainingCount(phone, 6)
 
-  await spendUnlock(phone)
+  await spendEmergencyUnlock(phone)
   await submitRefillCode(phone, code)
   await expect(getVisibleText(phone, "This code has already been used")).toBeVisible()
   await expectRemainingCount(phone, 5)

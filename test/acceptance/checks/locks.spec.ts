@@ -1,7 +1,8 @@
 import type { Locator } from "@playwright/test"
 
 import { advanceMinutes, expectBlockScreen, getVisibleText } from "./steps"
-import { getButton, lockByPress } from "../locks/lockActions"
+import { lockByPress } from "../locks/lockActions"
+import { getButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import { holdPointer } from "../support/gestures"
 import { openKeySetup, toggleApps } from "../support/profileEditor"

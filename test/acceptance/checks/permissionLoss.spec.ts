@@ -1,6 +1,7 @@
 import { expectBlockScreen, getVisibleText } from "./steps"
 import type { Simulator } from "../../../dev/simulator/simulatorApi"
-import { getButton, lockByPress } from "../locks/lockActions"
+import { lockByPress } from "../locks/lockActions"
+import { getButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, PACKAGES } from "../support/records"
 

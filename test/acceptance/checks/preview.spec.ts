@@ -2,7 +2,8 @@ import type { Page } from "@playwright/test"
 import { toBuffer } from "qrcode"
 
 import { advanceMinutes, expectBlockScreen, getVisibleText } from "./steps"
-import { getButton, lockByPress } from "../locks/lockActions"
+import { lockByPress } from "../locks/lockActions"
+import { getButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, KITCHEN_CODE, PACKAGES } from "../support/records"
 

@@ -1,5 +1,5 @@
 import { getVisibleText } from "./steps"
-import { getButton } from "../locks/lockActions"
+import { getButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import { PACKAGES } from "../support/records"
 

@@ -2,7 +2,8 @@ import type { Locator } from "@playwright/test"
 
 import { advanceMinutes } from "./steps"
 import type { Simulator } from "../../../dev/simulator/simulatorApi"
-import { getButton, lockByPress } from "../locks/lockActions"
+import { lockByPress } from "../locks/lockActions"
+import { getButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, DAY_MS, PACKAGES } from "../support/records"
 

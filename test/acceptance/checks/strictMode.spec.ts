@@ -1,6 +1,7 @@
 import { expectBlockScreen } from "./steps"
-import { spendUnlock } from "../emergency/emergencyActions"
-import { getButton, lockByPress } from "../locks/lockActions"
+import { spendEmergencyUnlock } from "../emergency/emergencyActions"
+import { lockByPress } from "../locks/lockActions"
+import { getButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import {
   buildCodeKey,
@@ -47,7 +48,7 @@ test.describe("a strict long-press lock", () => {
 
   test("ends with an emergency unlock", async ({ phone, simulator }) => {
     await getButton(phone, "Emergency").click()
-    await spendUnlock(phone)
+    await spendEmergencyUnlock(phone)
 
     expect(await simulator.launchApp(PACKAGES.settings)).toBe("opened")
   })

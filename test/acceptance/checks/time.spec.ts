@@ -2,7 +2,8 @@ import type { Locator } from "@playwright/test"
 
 import { advanceMinutes, expectBlockScreen, getVisibleText, PROCESS_STATES } from "./steps"
 import type { Simulator } from "../../../dev/simulator/simulatorApi"
-import { getButton, lockByPress } from "../locks/lockActions"
+import { lockByPress } from "../locks/lockActions"
+import { getButton } from "../support/controls"
 import { expect, START_TIME, test } from "../support/fixtures"
 import { openEditor, pickTime } from "../support/profileEditor"
 import {

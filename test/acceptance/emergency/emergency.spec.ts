@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto"
 
-import { lockWithDeskTag, spendUnlock, submitRefillCode } from "./emergencyActions"
+import {
+  expectRemainingCount,
+  lockWithDeskTag,
+  spendEmergencyUnlock,
+  submitRefillCode,
+} from "./emergencyActions"
 import { issueTestRefillCode } from "../../../dev/signing/testRefillKey"
 import { expect, test } from "../support/fixtures"
 import { buildKeyProfile, buildTagKey, HOUR_MS } from "../support/records"
-
-const expectRemaining = (phone, expectedCount) =>
-  expect(phone.getByRole("img", { name: `${expectedCount} of 6 emergency unlocks` })).toBeVisible()
 
 test.beforeEach(async ({ openHome, phone }) => {
   const key = buildTagKey()
@@ -36,7 +38,7 @@ test.describe("with the confirmation open", () => {
   test("declining keeps the lock and the count", async ({ phone, simulator }) => {
     await phone.getByRole("button", { name: "Stay locked" }).click()
 
-    await expectRemaining(phone, 6)
+    await expectRemainingCount(phone, 6)
     expect(await simulator.getSessions()).toMatchObject([{ state: "active" }])
   })
 
@@ -44,7 +46,7 @@ test.describe("with the confirmation open", () => {
     await simulator.advanceTime(HOUR_MS)
 
     await expect(phone.getByRole("dialog")).toBeHidden()
-    await expectRemaining(phone, 6)
+    await expectRemainingCount(phone, 6)
   })
 
   test("a failed write is shown and keeps the lock", async ({ phone, simulator }) => {
@@ -59,7 +61,7 @@ test.describe("with the confirmation open", () => {
 test.describe("with 5 unlocks left", () => {
   test.beforeEach(async ({ phone, simulator }) => {
     await lockWithDeskTag(simulator)
-    await spendUnlock(phone)
+    await spendEmergencyUnlock(phone)
   })
 
   test("a code that was wrapped and lower-cased by an email refills", async ({
@@ -69,7 +71,7 @@ test.describe("with 5 unlocks left", () => {
     const code = issueTestRefillCode(await simulator.getInstallId())
     await submitRefillCode(phone, ` ${code.toLowerCase().replace(/.{60}/g, "$&\r\n")} `)
 
-    await expectRemaining(phone, 6)
+    await expectRemainingCount(phone, 6)
   })
 
   for (const [description, code, expectedMessage] of [
@@ -81,7 +83,7 @@ test.describe("with 5 unlocks left", () => {
       await submitRefillCode(phone, code)
 
       await expect(phone.getByRole("alert").filter({ hasText: expectedMessage })).toBeVisible()
-      await expectRemaining(phone, 5)
+      await expectRemainingCount(phone, 5)
     })
   }
 
@@ -89,7 +91,7 @@ test.describe("with 5 unlocks left", () => {
     await phone.getByRole("button", { name: "Scan refill code" }).click()
     await simulator.showQrCode(issueTestRefillCode(await simulator.getInstallId()))
 
-    await expectRemaining(phone, 6)
+    await expectRemainingCount(phone, 6)
   })
 
   test("scanning the same code again is refused", async ({ phone, simulator }) => {

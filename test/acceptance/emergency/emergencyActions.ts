@@ -7,7 +7,7 @@ export async function lockWithDeskTag(simulator) {
   await simulator.tapTag(DESK_TAG)
 }
 
-export async function spendUnlock(phone) {
+export async function spendEmergencyUnlock(phone) {
   await phone.getByRole("button", { name: "Use one" }).click()
   await phone.getByRole("button", { name: "Unlock everything" }).click()
   await expect(phone.getByRole("dialog")).toBeHidden()
@@ -16,4 +16,9 @@ export async function spendUnlock(phone) {
 export async function submitRefillCode(phone, code) {
   await phone.getByRole("textbox", { name: "Refill code" }).fill(code)
   await phone.getByRole("button", { name: "Refill", exact: true }).click()
+}
+
+export async function expectRemainingCount(phone, expectedCount) {
+  const name = `${expectedCount} of 6 emergency unlocks left`
+  await expect(phone.getByRole("img", { name })).toBeVisible()
 }

@@ -1,6 +1,7 @@
 import { serializeTimeOfDay } from "../../../core/time/timeOfDay"
+import { pressButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
-import { openEditor, pressButton } from "../support/profileEditor"
+import { openEditor } from "../support/profileEditor"
 import {
   buildProfile,
   buildSchedule,
@@ -17,11 +18,9 @@ function buildScheduledProfile(scheduleOverrides = {}) {
   return { profiles: [profile], schedules: [buildSchedule(profile, scheduleOverrides)] }
 }
 
-const openHistory = (phone) => phone.getByRole("button", { name: "History" }).click()
-
 test("a fresh install shows No locks yet", async ({ openHome, phone }) => {
   await openHome()
-  await openHistory(phone)
+  await pressButton(phone, "History")
 
   await expect(phone.getByRole("heading", { name: "No locks yet" })).toBeVisible()
 })
@@ -32,7 +31,7 @@ test("a row has the profile, start, end, end reason and duration", async ({
   simulator,
 }) => {
   await openHome(buildScheduledProfile())
-  await openHistory(phone)
+  await pressButton(phone, "History")
   await simulator.advanceTime(5 * HOUR_MS)
 
   await expect(phone.getByLabel("Focus, 09:00 – 12:00, Schedule, 3 hours")).toBeVisible()
@@ -41,7 +40,7 @@ test("a row has the profile, start, end, end reason and duration", async ({
 test("times follow the phone's hour format", async ({ openHome, phone, simulator }) => {
   await simulator.setDeviceTraits({ is24Hour: false })
   await openHome(buildScheduledProfile())
-  await openHistory(phone)
+  await pressButton(phone, "History")
   await simulator.advanceTime(5 * HOUR_MS)
 
   await expect(phone.getByText("9:00 AM – 12:00 PM")).toBeVisible()
@@ -49,7 +48,7 @@ test("times follow the phone's hour format", async ({ openHome, phone, simulator
 
 test("times follow a change of time zone", async ({ openHome, phone, simulator }) => {
   await openHome(buildScheduledProfile())
-  await openHistory(phone)
+  await pressButton(phone, "History")
   await simulator.advanceTime(5 * HOUR_MS)
   await simulator.setTimeZone("Asia/Kolkata")
 
@@ -58,7 +57,7 @@ test("times follow a change of time zone", async ({ openHome, phone, simulator }
 
 test("an active session counts up to now", async ({ openHome, phone, simulator }) => {
   await openHome(buildScheduledProfile())
-  await openHistory(phone)
+  await pressButton(phone, "History")
   await simulator.advanceTime(HOUR_MS + 25 * MINUTE_MS)
 
   await expect(phone.getByLabel("Focus, Since 09:00, Still on, 25 minutes")).toBeVisible()
@@ -70,7 +69,7 @@ test("a session across midnight is split between two bars", async ({
   simulator,
 }) => {
   await openHome(buildScheduledProfile({ startTime: "22:30", endTime: "02:00" }))
-  await openHistory(phone)
+  await pressButton(phone, "History")
   await simulator.advanceTime(DAY_MS)
 
   await expect(phone.getByRole("img", { name: "Monday: 1 hour 30 minutes" })).toBeVisible()
@@ -84,7 +83,7 @@ test("a deleted profile's sessions keep its name", async ({ openHome, phone, sim
   await openEditor(phone)
   await pressButton(phone, "Delete profile")
   await pressButton(phone.getByRole("dialog"), /^Delete/)
-  await openHistory(phone)
+  await pressButton(phone, "History")
 
   await expect(phone.getByLabel("Focus, 09:00 – 12:00")).toBeVisible()
   expect(await simulator.getProfiles()).toEqual([])
@@ -92,7 +91,7 @@ test("a deleted profile's sessions keep its name", async ({ openHome, phone, sim
 
 test("the streak counts consecutive days with a lock", async ({ openHome, phone, simulator }) => {
   await openHome(buildScheduledProfile({ daysOfWeek: EVERY_DAY }))
-  await openHistory(phone)
+  await pressButton(phone, "History")
   await simulator.advanceTime(3 * DAY_MS)
 
   await expect(phone.getByLabel("Streak: 3 days")).toBeVisible()
@@ -107,10 +106,25 @@ test("blocked attempts are counted in total and by app", async ({ openHome, phon
   }
   await simulator.advanceTime(3 * HOUR_MS)
   await simulator.launchApp(PACKAGES.blockerTags)
-  await openHistory(phone)
+  await pressButton(phone, "History")
 
   await expect(phone.getByLabel("Blocked attempts: 3")).toBeVisible()
   await expect(phone.getByLabel(/: \d+ times?$/)).toHaveText([/Clips2 times/, /Chirp1 time/])
+})
+
+test("an uninstalled app counts in the total only", async ({ openHome, phone, simulator }) => {
+  await openHome(buildScheduledProfile())
+  await simulator.advanceTime(2 * HOUR_MS)
+  for (const packageName of [PACKAGES.chirp, PACKAGES.clips]) {
+    await simulator.launchApp(packageName)
+    await simulator.goHome()
+  }
+  await simulator.uninstallApp(PACKAGES.chirp)
+  await simulator.launchApp(PACKAGES.blockerTags)
+  await pressButton(phone, "History")
+
+  await expect(phone.getByLabel("Blocked attempts: 2")).toBeVisible()
+  await expect(phone.getByLabel(/: \d+ times?$/)).toHaveText([/Clips1 time/])
 })
 
 test("3,000 sessions mount a bounded number of rows", async ({
@@ -133,7 +147,7 @@ test("3,000 sessions mount a bounded number of rows", async ({
   await simulator.rebootPhone(30 * DAY_MS)
   expect(await simulator.getSessions()).toHaveLength(3000)
   await simulator.launchApp(PACKAGES.blockerTags)
-  await openHistory(phone)
+  await pressButton(phone, "History")
 
   const rows = phone.getByLabel("Schedule, 30 minutes")
   await rows.first().hover()

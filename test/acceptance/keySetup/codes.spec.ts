@@ -3,13 +3,13 @@ import jsQR from "jsqr"
 import { PNG } from "pngjs"
 
 import type { Simulator } from "../../../dev/simulator/simulatorApi"
+import { pressButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import {
   CAPTURE_TIMEOUT_MS,
   exportImage,
   openEditor,
   openKeySetup,
-  pressButton,
   saveProfile,
 } from "../support/profileEditor"
 import {

@@ -2,8 +2,9 @@ import type { Locator } from "@playwright/test"
 
 import { MAX_KEY_COUNT } from "../../../core/limits"
 import type { SimulatedTag, Simulator } from "../../../dev/simulator/simulatorApi"
+import { pressButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
-import { openEditor, openKeySetup, pressButton, saveProfile } from "../support/profileEditor"
+import { openEditor, openKeySetup, saveProfile } from "../support/profileEditor"
 import { buildProfile, buildTagKey, DESK_TAG, SECOND_MS } from "../support/records"
 
 const TAG = { uid: "04A1A2A3A4A5A6" }

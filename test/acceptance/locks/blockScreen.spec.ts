@@ -1,15 +1,14 @@
 import {
   completeHold,
   getActiveProfileNames,
-  getButton,
-  getHeading,
   getLockCard,
   lockByCode,
   lockByPress,
   SCAN_GUARD_MS,
   showCode,
-  spendEmergencyUnlock,
 } from "./lockActions"
+import { spendEmergencyUnlock } from "../emergency/emergencyActions"
+import { getButton, getHeading } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import {
   buildCodeKey,

@@ -1,4 +1,5 @@
-import { getButton, getHeading, getLockCard, lockByPress, startBreak } from "./lockActions"
+import { getLockCard, lockByPress, startBreak } from "./lockActions"
+import { getButton, getHeading } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, MINUTE_MS, PACKAGES, SECOND_MS } from "../support/records"
 

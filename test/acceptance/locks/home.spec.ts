@@ -1,11 +1,5 @@
-import {
-  getActiveProfileNames,
-  getButton,
-  getHeading,
-  getLockCard,
-  lockByPress,
-  pressHoldRing,
-} from "./lockActions"
+import { getActiveProfileNames, getLockCard, lockByPress, pressHoldRing } from "./lockActions"
+import { getButton, getHeading } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import { buildProfile, buildSchedule, HOUR_MS, PACKAGES } from "../support/records"
 

@@ -1,19 +1,12 @@
-import { expect, type Locator, type Page } from "@playwright/test"
+import { expect, type Locator } from "@playwright/test"
 
-import { durationsMs } from "../../../app/theme/metrics"
 import type { Simulator } from "../../../dev/simulator/simulatorApi"
+import { spendEmergencyUnlock } from "../emergency/emergencyActions"
+import { getButton, getHeading } from "../support/controls"
 import { KITCHEN_CODE, SECOND_MS } from "../support/records"
 
 /** Longer than the time for which core ignores a key that it has just used. */
 export const SCAN_GUARD_MS = 3 * SECOND_MS
-
-export function getButton(phone: Locator, name: string | RegExp) {
-  return phone.getByRole("button", { name, exact: true })
-}
-
-export function getHeading(phone: Locator, name: string) {
-  return phone.getByRole("heading", { name, exact: true })
-}
 
 export function getLockCard(phone: Locator, profileName: string) {
   return phone.getByRole("button", { name: `Edit ${profileName}, Locked` })
@@ -67,21 +60,4 @@ export async function spendAllEmergencyUnlocks(phone: Locator, profileName: stri
     await spendEmergencyUnlock(phone)
     await getButton(phone, "Back").click()
   }
-}
-
-export async function spendEmergencyUnlock(phone: Locator) {
-  await getButton(phone, "Use one").click()
-  await getButton(phone, "Unlock everything").click()
-  await expect(phone.getByRole("dialog")).toBeHidden()
-}
-
-/** Keeps open a confirmation, which would otherwise close before a test can use it. */
-export function disableConfirmationTimeout(page: Page) {
-  return page.evaluate((confirmationMs) => {
-    const { setTimeout } = window
-    Object.assign(window, {
-      setTimeout: (callback, delayMs) =>
-        delayMs === confirmationMs ? 0 : setTimeout(callback, delayMs),
-    })
-  }, durationsMs.confirmation)
 }

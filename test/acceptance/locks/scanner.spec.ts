@@ -1,13 +1,12 @@
 import {
-  disableConfirmationTimeout,
   getActiveProfileNames,
-  getButton,
-  getHeading,
   getLockCard,
   lockByCode,
   SCAN_GUARD_MS,
   showCode,
 } from "./lockActions"
+import { durationsMs } from "../../../app/theme/metrics"
+import { getButton, getHeading } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import {
   buildCodeKey,
@@ -17,6 +16,7 @@ import {
   KITCHEN_CODE,
   PACKAGES,
 } from "../support/records"
+import { disableTimeout } from "../support/timeouts"
 
 test.beforeEach(async ({ openHome }) => {
   const tagKey = buildTagKey()
@@ -68,7 +68,7 @@ test("an ignored code unlocks a moment later", async ({ phone, simulator }) => {
 })
 
 test("one tag sheet toggles at most once", async ({ page, phone, simulator }) => {
-  await disableConfirmationTimeout(page)
+  await disableTimeout(page, durationsMs.confirmation)
   await getButton(phone, "Scan a tag or code").click()
   await simulator.tapTag(DESK_TAG)
   await simulator.advanceTime(SCAN_GUARD_MS)

@@ -1,11 +1,10 @@
 import {
   getActiveProfileNames,
-  getButton,
-  getHeading,
   getLockCard,
   SCAN_GUARD_MS,
   spendAllEmergencyUnlocks,
 } from "./lockActions"
+import { getButton, getHeading } from "../support/controls"
 import { expect, test } from "../support/fixtures"
 import {
   buildKeyProfile,

@@ -1,5 +1,6 @@
+import { pressButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
-import { openAppPicker, openEditor, pressButton } from "../support/profileEditor"
+import { openAppPicker, openEditor } from "../support/profileEditor"
 import { buildProfile } from "../support/records"
 
 test.describe("the list", () => {

@@ -1,5 +1,6 @@
+import { pressButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
-import { openEditor, pressButton, saveProfile, toggleApps } from "../support/profileEditor"
+import { openEditor, saveProfile, toggleApps } from "../support/profileEditor"
 import { buildProfile, buildSchedule, PACKAGES } from "../support/records"
 
 test("a new profile blocks the chosen apps", async ({ openHome, phone, simulator }) => {

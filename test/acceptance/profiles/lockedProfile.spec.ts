@@ -1,11 +1,6 @@
+import { pressButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
-import {
-  openAppPicker,
-  openEditor,
-  pressButton,
-  saveProfile,
-  toggleApps,
-} from "../support/profileEditor"
+import { openAppPicker, openEditor, saveProfile, toggleApps } from "../support/profileEditor"
 import {
   buildCodeKey,
   buildKeyProfile,

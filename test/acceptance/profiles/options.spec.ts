@@ -1,5 +1,6 @@
+import { pressButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
-import { openEditor, pressButton, saveProfile, toggleApps } from "../support/profileEditor"
+import { openEditor, saveProfile, toggleApps } from "../support/profileEditor"
 import { buildProfile, PACKAGES } from "../support/records"
 
 test.beforeEach(async ({ openHome, phone }) => {

@@ -1,5 +1,6 @@
+import { pressButton } from "../support/controls"
 import { expect, test } from "../support/fixtures"
-import { openEditor, pickTime, pressButton, saveProfile } from "../support/profileEditor"
+import { openEditor, pickTime, saveProfile } from "../support/profileEditor"
 import { buildProfile, buildSchedule, HOUR_MS, PACKAGES } from "../support/records"
 
 test.describe("auto-end", () => {

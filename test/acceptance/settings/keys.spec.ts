@@ -63,6 +63,27 @@ test("Back closes the sheet, not the screen", async ({ phone, simulator }) => {
   await expect(phone.getByRole("heading", { name: "Keys" })).toBeVisible()
 })
 
+test.describe("closing the sheet after typing a name", () => {
+  test.beforeEach(async ({ phone, simulator }) => {
+    await phone.getByRole("button", { name: "Desk tag" }).click()
+    await phone.getByRole("textbox", { name: "Name" }).fill("Door")
+    await simulator.goBack()
+  })
+
+  test("keeps the text after Keep editing", async ({ phone }) => {
+    await phone.getByRole("button", { name: "Keep editing" }).click()
+
+    await expect(phone.getByRole("textbox", { name: "Name" })).toHaveValue("Door")
+  })
+
+  test("keeps the stored name after Discard", async ({ phone, simulator }) => {
+    await phone.getByRole("button", { name: "Discard" }).click()
+
+    await expect(phone.getByRole("dialog")).toBeHidden()
+    expect(await getLabels(simulator)).toEqual(["Desk tag", "Kitchen code"])
+  })
+})
+
 test("an unused key is deleted after confirmation", async ({ phone, simulator }) => {
   await phone.getByRole("button", { name: "Kitchen code" }).click()
   await phone.getByRole("button", { name: "Delete key" }).click()

@@ -75,7 +75,7 @@ test.describe("on first run", () => {
   })
 
   test("the restricted-settings help opens App info", async ({ phone }) => {
-    await phone.getByRole("button", { name: "Android won’t let you" }).click()
+    await phone.getByRole("button", { name: "Can’t turn a permission on" }).click()
     await phone.getByRole("button", { name: "Open App info" }).click()
 
     await expect(getSystemPageTitle(phone)).toHaveText("App info")

@@ -86,7 +86,11 @@ export const test = baseTest.extend<Fixtures>({
       await page.evaluate(() => document.fonts.ready)
       // Reanimated's transitions last up to 300 ms, and Playwright cannot finish them early.
       await page.waitForTimeout(400)
-      await phone.screenshot({ path: `build/screenshots/${name}.png`, animations: "disabled" })
+      await phone.screenshot({
+        path: `build/screenshots/${name}.png`,
+        animations: "disabled",
+        style: ".toast { display: none }",
+      })
     })
   },
 })

@@ -1,14 +1,10 @@
 import type { Locator } from "@playwright/test"
 
+import { pressButton } from "./controls"
 import { expect } from "./fixtures"
 
 // The preview's capture inlines every font, which takes many seconds on a busy machine.
 export const CAPTURE_TIMEOUT_MS = 45_000
-
-/** A string `name` must match exactly. */
-export async function pressButton(phone: Locator, name: string | RegExp): Promise<void> {
-  await phone.getByRole("button", { name, exact: true }).click()
-}
 
 export async function openEditor(phone: Locator, profileName = "Focus"): Promise<void> {
   await phone.getByRole("button", { name: `Edit ${profileName},` }).click()
