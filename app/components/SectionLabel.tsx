@@ -26,12 +26,13 @@ export function SectionLabel({ label, action }: SectionLabelProps): ReactElement
 const styles = StyleSheet.create({
   // At a large font scale, the action moves below the label.
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  // Yoga ignores vertical margins when it centres the children of a wrapping row.
   label: {
     flexGrow: 1,
     flexShrink: 1,
     marginLeft: spacing.xs,
-    marginTop: 20,
-    marginBottom: spacing.sm,
+    paddingTop: 20,
+    paddingBottom: spacing.sm,
   },
-  action: { flexShrink: 1, marginTop: spacing.sm, marginRight: -10 },
+  action: { flexShrink: 1, paddingTop: spacing.sm, marginRight: -10 },
 })

@@ -81,6 +81,6 @@ const useStyles = createStyleHook((colors) => ({
     alignSelf: "center",
     paddingHorizontal: spacing.lg,
   },
-  messages: { alignItems: "center", gap: spacing.md, paddingVertical: spacing.xl },
+  messages: { gap: spacing.md, paddingVertical: spacing.xl },
   footer: { gap: spacing.sm },
 }))

@@ -18,6 +18,8 @@ export function BlockedAppIcon({ app }: { app: BlockedApp }): ReactElement {
 
   function renderIcon(size: number): ReactElement {
     const iconSize = Math.max(MIN_ICON_SIZE, Math.round(size / 4))
+    // Yoga resolves a percentage offset against the available width instead of the icon's width.
+    const badgeOffset = -iconSize / 5
     return (
       <Rings size={size} innerSize={iconSize * 1.7} ringCount={size < 4 * MIN_ICON_SIZE ? 2 : 4}>
         <View>
@@ -28,7 +30,12 @@ export function BlockedAppIcon({ app }: { app: BlockedApp }): ReactElement {
               <AppIcon packageName={app.packageName} size={iconSize} />
             )}
           </View>
-          <View style={[styles.badge, { padding: iconSize / 10 }]}>
+          <View
+            style={[
+              styles.badge,
+              { padding: iconSize / 10, right: badgeOffset, bottom: badgeOffset },
+            ]}
+          >
             <Icon
               icon={isBlocked ? LockKeyIcon : LockKeyOpenIcon}
               size={iconSize / 4}
@@ -52,8 +59,6 @@ const useStyles = createStyleHook((colors) => ({
   dimmed: { opacity: 0.55 },
   badge: {
     position: "absolute",
-    right: "-20%",
-    bottom: "-20%",
     borderWidth: 3,
     borderColor: colors.primaryTint,
     borderRadius: radii.pill,
