@@ -91,9 +91,11 @@ export const keySetup = {
       "It can’t be shown again. Without a copy, you won’t be able to scan it to lock or unlock.",
     unsavedConfirm: "Use it anyway",
     unsavedCancel: "Go back",
+    unconfirmedTitle: "Do you have a copy of this code?",
+    unconfirmedConfirm: "I have a copy",
     discard: {
       title: "Leave without this code?",
-      description: "The copy you made won’t work unless you tap “Use this code”.",
+      description: "Any copy you made won’t work unless you tap “Use this code”.",
       confirm: "Leave",
       cancel: "Stay",
     },

@@ -31,9 +31,10 @@ export function CodeGeneratorScreen(): ReactElement {
   const [keyText] = useState(() => createKeyText(random))
   const [isConfirming, setIsConfirming] = useState(false)
   const scrollViewRef = useRef<ScrollView>(null)
-  const { captureRef, saveImage, shareImage, runningAction, lastResult, hasCopy } = useCodeExport()
+  const { captureRef, saveImage, shareImage, runningAction, lastResult, copyStatus } =
+    useCodeExport()
   const selectKey = useKeySelection()
-  const guard = useDiscardGuard(hasCopy)
+  const guard = useDiscardGuard(copyStatus !== "none")
   const form = useKeyForm("qr", (keyId) => {
     guard.allowRemoval()
     selectKey(keyId)
@@ -55,7 +56,7 @@ export function CodeGeneratorScreen(): ReactElement {
 
   function submitCode(): void {
     if (!form.validateLabel()) scrollToEnd()
-    else if (hasCopy) createKey()
+    else if (copyStatus === "confirmed") createKey()
     else setIsConfirming(true)
   }
 
@@ -111,9 +112,17 @@ export function CodeGeneratorScreen(): ReactElement {
       <ConfirmationSheet
         isVisible={isConfirming}
         isDestructive
-        title={t("keySetup.generator.unsavedTitle")}
+        title={t(
+          copyStatus === "none"
+            ? "keySetup.generator.unsavedTitle"
+            : "keySetup.generator.unconfirmedTitle"
+        )}
         description={t("keySetup.generator.unsavedDescription")}
-        confirmLabel={t("keySetup.generator.unsavedConfirm")}
+        confirmLabel={t(
+          copyStatus === "none"
+            ? "keySetup.generator.unsavedConfirm"
+            : "keySetup.generator.unconfirmedConfirm"
+        )}
         cancelLabel={t("keySetup.generator.unsavedCancel")}
         onConfirm={createKey}
         onCancel={() => setIsConfirming(false)}

@@ -10,10 +10,10 @@ interface CodeExport {
   saveImage: () => void
   shareImage: () => void
   runningAction: "save" | "share" | null
-  /** null after a dismissed share sheet. */
+  /** null after a share that the receiving app did not confirm. */
   lastResult: ExportResult | null
-  /** At least one export succeeded. */
-  hasCopy: boolean
+  /** "possible" after an unconfirmed share: Android reports most completed shares as dismissed. */
+  copyStatus: "none" | "possible" | "confirmed"
 }
 
 export function useCodeExport(): CodeExport {
@@ -21,7 +21,7 @@ export function useCodeExport(): CodeExport {
   const captureRef = useRef<View>(null)
   const [runningAction, setRunningAction] = useState<CodeExport["runningAction"]>(null)
   const [lastResult, setLastResult] = useState<ExportResult | null>(null)
-  const [hasCopy, setHasCopy] = useState(false)
+  const [copyStatus, setCopyStatus] = useState<CodeExport["copyStatus"]>("none")
 
   async function exportImage(
     action: "save" | "share",
@@ -32,7 +32,9 @@ export function useCodeExport(): CodeExport {
     try {
       const result = await deliverImage(await captureView(captureRef))
       setLastResult(result)
-      if (result !== null) setHasCopy(true)
+      setCopyStatus((status) =>
+        result !== null || status === "confirmed" ? "confirmed" : "possible"
+      )
     } catch {
       setLastResult(`${action}Failed`)
     } finally {
@@ -53,6 +55,6 @@ export function useCodeExport(): CodeExport {
       ),
     runningAction,
     lastResult,
-    hasCopy,
+    copyStatus,
   }
 }

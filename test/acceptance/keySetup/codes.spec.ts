@@ -111,16 +111,26 @@ test.describe("Generate code", () => {
     await expect(phone.getByText("You haven’t saved this code")).toBeVisible()
   })
 
-  test("a dismissed share sheet is not a copy", async ({ phone, simulator }) => {
-    await simulator.injectFault("shareDismissed")
-    await pressButton(phone, "Share")
-    await expect(phone.getByRole("button", { name: "Share" })).toBeEnabled({
-      timeout: CAPTURE_TIMEOUT_MS,
+  test.describe("after a share that the receiving app did not confirm", () => {
+    test.beforeEach(async ({ phone, simulator }) => {
+      await simulator.injectFault("shareDismissed")
+      await pressButton(phone, "Share")
+      await expect(phone.getByRole("button", { name: "Share" })).toBeEnabled({
+        timeout: CAPTURE_TIMEOUT_MS,
+      })
     })
 
-    await pressButton(phone, "Use this code")
+    test("using the code asks whether a copy exists", async ({ phone }) => {
+      await pressButton(phone, "Use this code")
 
-    await expect(phone.getByText("You haven’t saved this code")).toBeVisible()
+      await expect(phone.getByText("Do you have a copy of this code?")).toBeVisible()
+    })
+
+    test("Back asks before it abandons the code", async ({ phone, simulator }) => {
+      await simulator.goBack()
+
+      await expect(phone.getByText("Leave without this code?")).toBeVisible()
+    })
   })
 
   test("Back asks before it abandons a saved code", async ({ phone, simulator }) => {
