@@ -125,7 +125,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   textColumn: { flex: 1 },
-  wrappingTextColumn: { flexGrow: 1, flexShrink: 1 },
+  // Yoga gives a sole child that both grows and shrinks a basis of 0, so the row would never wrap.
+  wrappingTextColumn: { flexGrow: 1, maxWidth: "100%" },
   titleLine: {
     flexDirection: "row",
     flexWrap: "wrap",
