@@ -94,13 +94,13 @@ export function createCrashQueue(options: CrashQueueOptions): CrashQueue {
   return {
     async start() {
       await importNativeCrash().catch(ignoreTelemetryFailure)
-      await worker.flush()
+      await worker.flushQueue()
     },
     async addEvent(event) {
       const report = buildJavaScriptReport(event, clock.getNow(), createMetadata())
       if (!report) return
       await insertReport(report).catch(ignoreTelemetryFailure)
-      void worker.flush()
+      void worker.flushQueue()
     },
   }
 }

@@ -24,9 +24,9 @@ export interface DeliveryWorkerOptions<Payload> {
 
 export interface DeliveryWorker {
   /** Resolves once the table is empty or a retry is scheduled. Never rejects. */
-  flush(): Promise<void>
+  flushQueue(): Promise<void>
   /** Aborts the current request and cancels the retry. A stopped worker never sends again. */
-  stop(): void
+  stopDelivery(): void
 }
 
 /** Sends the rows of one table, one request at a time. Only a pending retry holds a timer. */
@@ -79,7 +79,7 @@ export function createDeliveryWorker<Payload>(
       const { payload, backoffMs } = await prepareAttempt()
       if (isStopped || payload === null) return
       if (backoffMs > 0) {
-        retryTimer = setTimeout(flush, backoffMs)
+        retryTimer = setTimeout(flushQueue, backoffMs)
         return
       }
       const isDelivered = await sendWithTimeout(payload)
@@ -87,15 +87,15 @@ export function createDeliveryWorker<Payload>(
     }
   }
 
-  function flush(): Promise<void> {
+  function flushQueue(): Promise<void> {
     return enqueueFlush(sendDuePayloads).catch(ignoreTelemetryFailure)
   }
 
-  function stop(): void {
+  function stopDelivery(): void {
     isStopped = true
     clearTimeout(retryTimer)
     requestController?.abort()
   }
 
-  return { flush, stop }
+  return { flushQueue, stopDelivery }
 }

@@ -21,7 +21,7 @@ export function createStatsRecorder(ports: StatsRecorderPorts): StatsRecorder {
   let worker: DeliveryWorker | null = null
 
   function requestFlush(): void {
-    void worker?.flush()
+    void worker?.flushQueue()
   }
 
   function recordEvent(eventName: StatsEventName): void {
@@ -45,7 +45,7 @@ export function createStatsRecorder(ports: StatsRecorderPorts): StatsRecorder {
       })
       requestFlush()
     } else {
-      worker?.stop()
+      worker?.stopDelivery()
       worker = null
       await runTelemetryTask(openDatabase, clearStatsQueue).catch(ignoreTelemetryFailure)
     }

@@ -19,7 +19,7 @@ export function startServerProcess(environment: Record<string, string>): Promise
   const logLines: string[] = []
   const getLog = (): string => logLines.join("\n")
 
-  async function stop(): Promise<number | null> {
+  async function stopServer(): Promise<number | null> {
     child.kill("SIGTERM")
     const [exitCode] = await exit
     return exitCode
@@ -30,7 +30,7 @@ export function startServerProcess(environment: Record<string, string>): Promise
     createInterface(child.stdout).on("line", (line) => {
       logLines.push(line)
       const url = /Server listening at (http:[^"]+)/.exec(line)?.[1]
-      if (url) resolve({ url, getLog, stop })
+      if (url) resolve({ url, getLog, stop: stopServer })
     })
     exit.then(([code]) => reject(new Error(`Server exited with ${code}: ${getLog()}`)), reject)
   })

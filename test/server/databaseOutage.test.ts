@@ -23,7 +23,7 @@ afterEach(() => proxy?.close())
 
 it("answers 503 without naming the database while it is down", async () => {
   const server = await startServer()
-  proxy.disconnect()
+  proxy.dropConnections()
   expect(await getHealthStatus(server.url)).toBe(503)
   expect(await postStats(server.url)).toMatchObject({
     status: 503,
@@ -33,14 +33,14 @@ it("answers 503 without naming the database while it is down", async () => {
 
 it("recovers without a restart", async () => {
   const server = await startServer()
-  proxy.disconnect()
+  proxy.dropConnections()
   await postStats(server.url)
   proxy.restore()
   expect((await postStats(server.url)).status).toBe(204)
 })
 
 it("migrates once the database appears, if it was down at start-up", async () => {
-  proxy.disconnect()
+  proxy.dropConnections()
   const server = await startServer()
   proxy.restore()
   expect((await postStats(server.url)).status).toBe(204)
@@ -58,7 +58,7 @@ it("counts once a batch that committed but was answered with 503", async () => {
   proxy.dropResponses()
   const firstResponse = postStats(server.url, headers)
   await waitUntil(async () => (await countStoredEvents(database.getUrl())) === 1)
-  proxy.disconnect()
+  proxy.dropConnections()
   expect((await firstResponse).status).toBe(503)
 
   proxy.restore()
@@ -69,7 +69,7 @@ it("counts once a batch that committed but was answered with 503", async () => {
 it("loses and repeats nothing under load across lost connections and SIGTERM", async () => {
   let server = await startServer()
   async function interruptDatabase() {
-    proxy.disconnect()
+    proxy.dropConnections()
     await sleep(200)
     proxy.restore()
   }

@@ -1,4 +1,4 @@
-import { post, setUpSharedServer } from "./support/testServer"
+import { postJson, setUpSharedServer } from "./support/testServer"
 import { issueTestRefillCode, TEST_REFILL_PUBLIC_KEY } from "../../dev/signing/testRefillKey"
 
 const installId = "3f2b8c1e-7a4d-4e9b-9c55-0d1e2f3a4b5c"
@@ -6,7 +6,7 @@ const otherInstallId = "11111111-2222-4333-8444-555555555555"
 
 describe("with REFILL_PUBLIC_KEY", () => {
   const server = setUpSharedServer({ REFILL_PUBLIC_KEY: TEST_REFILL_PUBLIC_KEY })
-  const verifyCode = (body) => post(`${server.getUrl()}/v1/refill-codes/verify`, body)
+  const verifyCode = (body) => postJson(`${server.getUrl()}/v1/refill-codes/verify`, body)
 
   it("accepts a code and an install ID as pasted from an email", async () => {
     const code = issueTestRefillCode(installId).toLowerCase().replace(/.{60}/g, "$&\r\n")
@@ -36,6 +36,6 @@ describe("without REFILL_PUBLIC_KEY", () => {
 
   it("answers 503", async () => {
     const body = { installId, code: issueTestRefillCode(installId) }
-    expect((await post(`${server.getUrl()}/v1/refill-codes/verify`, body)).status).toBe(503)
+    expect((await postJson(`${server.getUrl()}/v1/refill-codes/verify`, body)).status).toBe(503)
   })
 })

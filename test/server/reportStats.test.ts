@@ -62,7 +62,7 @@ it("fails with the cause when the server has never run", async () => {
 
 it("fails with the cause when the database is unreachable", async () => {
   const proxy = await startDatabaseProxy(database.getUrl())
-  proxy.disconnect()
+  proxy.dropConnections()
   const result = await reportStats([], proxy.url)
   await proxy.close()
   expect(result).toMatchObject({

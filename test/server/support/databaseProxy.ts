@@ -24,7 +24,7 @@ export async function startDatabaseProxy(databaseUrl) {
   })
   await once(listener.listen(0, "127.0.0.1"), "listening")
 
-  function disconnect() {
+  function dropConnections() {
     mode = "disconnected"
     for (const socket of sockets) socket.destroy()
   }
@@ -33,12 +33,12 @@ export async function startDatabaseProxy(databaseUrl) {
   url.host = `127.0.0.1:${listener.address().port}`
   return {
     url: url.href,
-    disconnect,
+    dropConnections,
     /** Statements still reach PostgreSQL and commit. */
     dropResponses: () => (mode = "droppingResponses"),
     restore: () => (mode = "forwarding"),
     async close() {
-      disconnect()
+      dropConnections()
       await once(listener.close(), "close")
     },
   }

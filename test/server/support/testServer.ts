@@ -49,7 +49,7 @@ export function setUpSharedServer(environment = {}) {
 }
 
 /** A string or a byte array is sent as it is, and any other `body` as JSON. */
-export async function post(url, body, headers = {}) {
+export async function postJson(url, body, headers = {}) {
   const isEncoded = typeof body === "string" || ArrayBuffer.isView(body)
   const response = await fetch(url, {
     method: "POST",
@@ -61,7 +61,7 @@ export async function post(url, body, headers = {}) {
 }
 
 export function postStats(serverUrl, headers = {}, body = { events: [validEvent] }) {
-  return post(`${serverUrl}/v1/stats`, body, headers)
+  return postJson(`${serverUrl}/v1/stats`, body, headers)
 }
 
 export async function getHealthStatus(serverUrl) {
