@@ -12,6 +12,8 @@ interface DaySelectorProps {
   onChange: (selectedDays: number[]) => void
 }
 
+const MAX_DAY_WIDTH = 56
+
 export function DaySelector({ selectedDays, onChange }: DaySelectorProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
@@ -54,7 +56,11 @@ export function DaySelector({ selectedDays, onChange }: DaySelectorProps): React
           key={days[0]}
           style={[
             styles.group,
-            { flexGrow: days.length, flexBasis: days.length * sizes.touchTarget },
+            {
+              flexGrow: days.length,
+              flexBasis: days.length * sizes.touchTarget,
+              maxWidth: days.length * MAX_DAY_WIDTH,
+            },
           ]}
         >
           {days.map(renderDay)}
@@ -65,12 +71,16 @@ export function DaySelector({ selectedDays, onChange }: DaySelectorProps): React
 }
 
 const useStyles = createStyleHook((colors) => ({
-  week: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -spacing.xs },
-  group: { flexDirection: "row", justifyContent: "center" },
+  week: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    marginHorizontal: -spacing.xs,
+  },
+  group: { flexDirection: "row" },
   target: {
     flexGrow: 1,
     width: sizes.touchTarget,
-    maxWidth: 56,
     height: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
