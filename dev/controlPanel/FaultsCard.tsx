@@ -14,6 +14,7 @@ const FAULT_LABELS: Record<FaultName, string> = {
   appList: "App list fails",
   appListPending: "App list keeps loading",
   tagWrite: "Tag is pulled away mid-write",
+  tagWritePending: "Tag keeps writing",
   imageSave: "Image fails to save",
   shareDismissed: "Share sheet is dismissed",
   endpoint: "Statistics server is unreachable",

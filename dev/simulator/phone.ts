@@ -33,6 +33,10 @@ export class Phone {
     return foregroundPackage === PACKAGES.blockerTags && permissionDialog === null
   }
 
+  async waitUntilFaultCleared(name: FaultName): Promise<void> {
+    while (this.hasFault(name)) await new Promise(requestAnimationFrame)
+  }
+
   hasFault(name: FaultName): boolean {
     return this.storage.getValue().faults.includes(name)
   }

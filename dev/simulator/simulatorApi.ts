@@ -27,6 +27,7 @@ export type FaultName =
   | "appList"
   | "appListPending"
   | "tagWrite"
+  | "tagWritePending"
   | "imageSave"
   | "shareDismissed"
   | "endpoint"

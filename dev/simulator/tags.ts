@@ -40,6 +40,7 @@ function connectTag(phone: Phone, tag: SimulatedTag): ConnectedTag {
         URI_RECORD_HEADER_BYTES +
         payload.length +
         (hasApplicationRecord ? APPLICATION_RECORD_BYTES : 0)
+      await phone.waitUntilFaultCleared("tagWritePending")
       if (phone.hasFault("tagWrite")) throw new Error("Tag was lost")
       if (tag.isReadOnly) throw new Error("Tag is read-only")
       if (sizeBytes > capacityBytes) {

@@ -85,7 +85,7 @@ function createInstalledApps(phone: Phone): InstalledApps {
   const { storage } = phone
   return {
     listApps: async () => {
-      while (phone.hasFault("appListPending")) await new Promise(requestAnimationFrame)
+      await phone.waitUntilFaultCleared("appListPending")
       if (phone.hasFault("appList")) throw new Error("Package manager has died")
       return [...storage.getValue().installedApps]
     },

@@ -49,7 +49,7 @@ export function createDatabaseOpener(
   }
 
   return async (name) => {
-    while (phone.hasFault("storageOpenPending")) await new Promise(requestAnimationFrame)
+    await phone.waitUntilFaultCleared("storageOpenPending")
     if (phone.hasFault("storageOpen")) throw new Error("unable to open database file")
     const database = databasesByName.get(name) ?? connect(name)
     databasesByName.set(name, database)

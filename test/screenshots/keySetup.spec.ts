@@ -47,8 +47,11 @@ describeVariants(({ name: variant, pickName }) => {
     await simulator.tapTag(BLANK_TAG)
     await saveScreenshot(`${prefix}-tag-lost`)
 
-    await simulator.clearFaults()
+    await simulator.injectFault("tagWritePending")
     await simulator.tapTag(BLANK_TAG)
+    await saveScreenshot(`${prefix}-tag-writing`)
+
+    await simulator.clearFaults()
     await saveScreenshot(`${prefix}-tag-written`)
   })
 
