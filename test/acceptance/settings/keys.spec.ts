@@ -66,6 +66,7 @@ test("Back closes the sheet, not the screen", async ({ phone, simulator }) => {
 test.describe("closing the sheet after typing a name", () => {
   test.beforeEach(async ({ phone, simulator }) => {
     await phone.getByRole("button", { name: "Desk tag" }).click()
+    await expect(phone.getByRole("dialog")).toBeVisible()
     await phone.getByRole("textbox", { name: "Name" }).fill("Door")
     await simulator.goBack()
   })
