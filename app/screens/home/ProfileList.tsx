@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus"
-import type { ReactElement } from "react"
+import { memo, type ReactElement, useDeferredValue } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
@@ -9,6 +9,11 @@ import type { ActiveLock } from "core/locks/activeLocks"
 import type { Profile } from "core/profiles/profile"
 
 import { ProfileCard } from "./ProfileCard"
+
+/** Enough to fill a phone's screen. The others render after the first frame. */
+const INITIAL_CARD_COUNT = 5
+
+const MemoizedProfileCard = memo(ProfileCard)
 
 interface ProfileListProps {
   profiles: Profile[]
@@ -21,6 +26,7 @@ export function ProfileList({ profiles, locks }: ProfileListProps): ReactElement
   const navigation = useNavigation()
   const lockedProfileIds = new Set(locks.map(({ profile }) => profile.id))
   const idleProfiles = profiles.filter(({ id }) => !lockedProfileIds.has(id))
+  const maxCardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT)
 
   return (
     <>
@@ -37,8 +43,8 @@ export function ProfileList({ profiles, locks }: ProfileListProps): ReactElement
         }
       />
       <View style={styles.list}>
-        {idleProfiles.map((profile) => (
-          <ProfileCard key={profile.id} profile={profile} />
+        {idleProfiles.slice(0, maxCardCount).map((profile) => (
+          <MemoizedProfileCard key={profile.id} profile={profile} />
         ))}
         {idleProfiles.length === 0 && (
           <Card>

@@ -15,6 +15,7 @@ it("opens one connection for each file", async () => {
 })
 
 it("opens the same file again after a failed open, without deleting it", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => undefined)
   const openDatabase = createDatabaseOpener()
   openNative.mockImplementationOnce(() => {
     throw new Error("unable to open database file")
@@ -25,6 +26,16 @@ it("opens the same file again after a failed open, without deleting it", async (
 
   expect(openNative.mock.calls).toEqual([[{ name: "locks.db" }], [{ name: "locks.db" }]])
   expect(connection.delete).not.toHaveBeenCalled()
+})
+
+it("logs the cause of a failed statement", async () => {
+  const warn = jest.spyOn(console, "warn").mockImplementationOnce(() => undefined)
+  connection.execute.mockRejectedValueOnce(new Error("disk I/O error"))
+  const database = await createDatabaseOpener()("locks")
+
+  await expect(database.execute("COMMIT")).rejects.toThrow("disk I/O error")
+
+  expect(warn).toHaveBeenCalledWith(expect.stringContaining("disk I/O error"))
 })
 
 it("binds parameters and resolves to the rows", async () => {
