@@ -61,6 +61,9 @@ export async function createServer(config: ServerConfig): Promise<FastifyInstanc
     logController: new LogController({ disableRequestLogging: true }),
     // By default Fastify drops unknown fields and converts types instead of refusing them.
     ajv: { customOptions: { removeAdditional: false, coerceTypes: false, formats: statsFormats } },
+    // Every body schema refuses unknown fields, so a separate scan for these two is redundant.
+    onProtoPoisoning: "ignore",
+    onConstructorPoisoning: "ignore",
     schemaErrorFormatter: formatSchemaError,
   })
   server.addHook("onError", logRefusal)

@@ -10,6 +10,8 @@ const CONNECTION_TIMEOUT_MS = 3000
 const STATEMENT_TIMEOUT_MS = 5000
 /** Enforced by the client, for a database that does not respond at all. */
 const QUERY_TIMEOUT_MS = 6000
+/** Concurrent commits share a disk flush. Three instances fit PostgreSQL's default limit of 100. */
+const MAX_CONNECTION_COUNT = 32
 
 export interface ServerDatabase {
   /** Applies pending migrations on first use, and again on each use until that has succeeded. */
@@ -25,6 +27,7 @@ export function connectDatabase(databaseUrl: string, logger: FastifyBaseLogger):
   }
   const pool = new Pool({
     ...clientConfig,
+    max: MAX_CONNECTION_COUNT,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
   })

@@ -70,6 +70,7 @@ describe("bad input", () => {
     ["no events field", {}, 400, "required property 'events'"],
     ["no events", { events: [] }, 400, "fewer than 1 items"],
     ["501 events", { events: Array(501).fill(validEvent) }, 400, "more than 500 items"],
+    ["a __proto__ field", { events: [validEvent], ["__proto__"]: {} }, 400, 'field "__proto__"'],
     ["an unknown field", { events: [validEvent], installId: "a" }, 400, 'field "installId"'],
     [
       "an unknown event field",
