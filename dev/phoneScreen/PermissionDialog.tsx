@@ -7,13 +7,16 @@ const QUESTIONS = {
   notifications: "Allow Blocker Tags to send you notifications?",
 }
 
-export function PermissionDialog({ permission, respond }: PermissionDialogProps): ReactElement {
+export function PermissionDialog({
+  permission,
+  resolveRequest,
+}: PermissionDialogProps): ReactElement {
   return (
     <div className="system-scrim">
       <div className="system-dialog permission-dialog" role="alertdialog" aria-label="Permission">
         <h1>{QUESTIONS[permission]}</h1>
-        <button onClick={() => respond(true)}>Allow</button>
-        <button onClick={() => respond(false)}>Don’t allow</button>
+        <button onClick={() => resolveRequest(true)}>Allow</button>
+        <button onClick={() => resolveRequest(false)}>Don’t allow</button>
       </div>
     </div>
   )

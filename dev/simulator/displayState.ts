@@ -6,7 +6,7 @@ import type { HapticEffect } from "./simulatorApi"
 
 export interface PermissionDialog {
   permission: RuntimePermission
-  respond: (isGranted: boolean) => void
+  resolveRequest: (isGranted: boolean) => void
 }
 
 /** What the phone shows and has played. A page reload discards it. */

@@ -15,7 +15,7 @@ export function goBack(phone: Phone, navigationRef: NavigationRef): void {
   if (isShadeOpen) {
     phone.display.update({ isShadeOpen: false })
   } else if (permissionDialog) {
-    permissionDialog.respond(false)
+    permissionDialog.resolveRequest(false)
   } else if (awaitedRequest) {
     phone.openLauncher()
   } else if (foregroundPackage !== PACKAGES.blockerTags) {

@@ -101,7 +101,7 @@ export class Phone {
       settingsPage,
       isShadeOpen: false,
     })
-    permissionDialog?.respond(false)
+    permissionDialog?.resolveRequest(false)
     this.enforcer.enforce()
   }
 

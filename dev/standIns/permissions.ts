@@ -12,7 +12,7 @@ export function createPermissions(phone: Phone): Permissions {
 
   function showDialog(permission: RuntimePermission): Promise<boolean> {
     return new Promise((resolve) => {
-      const respond = (isGranted: boolean): void => {
+      const resolveRequest = (isGranted: boolean): void => {
         const { permissions, denialCounts } = storage.getValue()
         const denialCount = denialCounts[permission] + (isGranted ? 0 : 1)
         storage.update({
@@ -22,7 +22,7 @@ export function createPermissions(phone: Phone): Permissions {
         display.update({ permissionDialog: null })
         resolve(isGranted)
       }
-      display.update({ permissionDialog: { permission, respond } })
+      display.update({ permissionDialog: { permission, resolveRequest } })
     })
   }
 

@@ -20,7 +20,7 @@ export function createDatabaseOpener(
 ): OpenDatabase {
   const databasesByName = new Map<DatabaseName, Database>()
 
-  function connect(name: DatabaseName): Database {
+  function openConnection(name: DatabaseName): Database {
     const connection = loadFile(sqlite, phone.storage.getValue().databaseFiles[name])
     const database = wrapConnection(connection)
     const isInTransaction = (): boolean =>
@@ -51,7 +51,7 @@ export function createDatabaseOpener(
   return async (name) => {
     await phone.waitUntilFaultCleared("storageOpenPending")
     if (phone.hasFault("storageOpen")) throw new Error("unable to open database file")
-    const database = databasesByName.get(name) ?? connect(name)
+    const database = databasesByName.get(name) ?? openConnection(name)
     databasesByName.set(name, database)
     return database
   }
